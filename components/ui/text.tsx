@@ -1,0 +1,40 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { Text as NativeText, type TextStyle } from 'react-native';
+
+import { useTheme } from '@/hooks/use-theme';
+import type { ColorName } from '@/styles/themes';
+import { typography, type TextVariant } from '@/styles/tokens';
+
+export interface TextProps extends ComponentProps<typeof NativeText> {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: TextStyle['textAlign'];
+  /** Gives every digit the same width, for times and counts. */
+  isTabular?: boolean;
+}
+
+const MAX_FONT_SCALE = 2;
+const TABULAR_STYLE: TextStyle = { fontVariant: ['tabular-nums'] };
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  isTabular = false,
+  style,
+  ...textProps
+}: TextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...textProps}
+      style={[
+        typography[variant],
+        { color: colors[color], textAlign: align },
+        isTabular && TABULAR_STYLE,
+        style,
+      ]}
+    />
+  );
+}
