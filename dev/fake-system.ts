@@ -1,0 +1,34 @@
+import type { RegionalSettings, SystemService } from '@/services/system-service';
+
+/** Serves mutable regional settings and records every other call. */
+export class FakeSystem implements SystemService {
+  regionalSettings: RegionalSettings;
+  colorScheme: 'light' | 'dark' | null = null;
+  openAppSettingsCount = 0;
+  selectionHapticCount = 0;
+
+  constructor(overrides: Partial<RegionalSettings> = {}) {
+    this.regionalSettings = {
+      timeZone: 'America/Chicago',
+      clock: '12h',
+      firstWeekday: 0,
+      ...overrides,
+    };
+  }
+
+  getRegionalSettings(): RegionalSettings {
+    return { ...this.regionalSettings };
+  }
+
+  async openAppSettings(): Promise<void> {
+    this.openAppSettingsCount += 1;
+  }
+
+  setColorScheme(colorScheme: 'light' | 'dark' | null): void {
+    this.colorScheme = colorScheme;
+  }
+
+  playSelectionHaptic(): void {
+    this.selectionHapticCount += 1;
+  }
+}

@@ -1,0 +1,86 @@
+import { selectionAsync } from 'expo-haptics';
+import { type Calendar, getCalendars, Weekday } from 'expo-localization';
+import { Appearance, Linking } from 'react-native';
+
+import { deviceSystem } from './device-system';
+
+jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn() }));
+jest.mock('expo-localization', () => ({
+  ...jest.requireActual('expo-localization'),
+  getCalendars: jest.fn(),
+}));
+
+function mockCalendar(fields: Partial<Calendar>) {
+  jest
+    .mocked(getCalendars)
+    .mockReturnValue([
+      { calendar: null, timeZone: null, uses24hourClock: null, firstWeekday: null, ...fields },
+    ]);
+}
+
+beforeEach(() => jest.clearAllMocks());
+
+test('maps the device calendar to regional settings', () => {
+  mockCalendar({ timeZone: 'Europe/Berlin', uses24hourClock: true, firstWeekday: Weekday.MONDAY });
+
+  expect(deviceSystem.getRegionalSettings()).toEqual({
+    timeZone: 'Europe/Berlin',
+    clock: '24h',
+    firstWeekday: 1,
+  });
+});
+
+test('uses defaults for null calendar fields', () => {
+  mockCalendar({});
+
+  expect(deviceSystem.getRegionalSettings()).toEqual({
+    timeZone: 'UTC',
+    clock: '12h',
+    firstWeekday: 0,
+  });
+});
+
+test('reads the zone again on every call', () => {
+  mockCalendar({ timeZone: 'America/Chicago' });
+  deviceSystem.getRegionalSettings();
+
+  mockCalendar({ timeZone: 'America/Denver' });
+
+  expect(deviceSystem.getRegionalSettings().timeZone).toBe('America/Denver');
+});
+
+test('opens the system settings', async () => {
+  await deviceSystem.openAppSettings();
+
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['light', 'light'],
+  ['dark', 'dark'],
+  [null, 'unspecified'],
+] as const)('passes color scheme %s to Appearance as %s', (colorScheme, expected) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+  deviceSystem.setColorScheme(colorScheme);
+
+  expect(setColorScheme).toHaveBeenCalledWith(expected);
+});
+
+test('plays the selection haptic', () => {
+  jest.mocked(selectionAsync).mockResolvedValue();
+
+  deviceSystem.playSelectionHaptic();
+
+  expect(selectionAsync).toHaveBeenCalledTimes(1);
+});
+
+test('handles the rejection of a failed haptic', () => {
+  const rejection = Promise.reject(new Error('No vibrator'));
+  const catchSpy = jest.spyOn(rejection, 'catch');
+  jest.mocked(selectionAsync).mockReturnValue(rejection);
+
+  deviceSystem.playSelectionHaptic();
+
+  return expect(catchSpy.mock.results[0]?.value).resolves.toBeUndefined();
+});

@@ -1,0 +1,30 @@
+import { selectionAsync } from 'expo-haptics';
+import { getCalendars, Weekday } from 'expo-localization';
+import { Appearance, Linking } from 'react-native';
+
+import type { SystemService } from '../system-service';
+
+export const deviceSystem: SystemService = {
+  getRegionalSettings() {
+    const [{ timeZone, uses24hourClock, firstWeekday }] = getCalendars();
+    return {
+      timeZone: timeZone ?? 'UTC',
+      clock: uses24hourClock ? '24h' : '12h',
+      // expo-localization numbers Sunday as 1.
+      firstWeekday: (firstWeekday ?? Weekday.SUNDAY) - Weekday.SUNDAY,
+    };
+  },
+
+  openAppSettings() {
+    return Linking.openSettings();
+  },
+
+  setColorScheme(colorScheme) {
+    Appearance.setColorScheme(colorScheme ?? 'unspecified');
+  },
+
+  playSelectionHaptic() {
+    // A haptic is optional feedback, so its failure must not affect the action that it accompanies.
+    selectionAsync().catch(() => undefined);
+  },
+};
