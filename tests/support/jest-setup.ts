@@ -1,19 +1,26 @@
 import { format } from 'node:util';
 
-import { setUpTests } from 'react-native-reanimated';
+import type { SafeAreaProviderProps } from 'react-native-safe-area-context';
 
-setUpTests();
+// The library's mock has zero insets, which hides layouts that ignore them.
+jest.mock('react-native-safe-area-context', () => {
+  const libraryMock = jest.requireActual('react-native-safe-area-context/jest/mock').default;
+  const { SAFE_AREA_INSETS, WINDOW_SIZE } = jest.requireActual('./test-device');
+  const initialMetrics = { insets: SAFE_AREA_INSETS, frame: { x: 0, y: 0, ...WINDOW_SIZE } };
+  return {
+    ...libraryMock,
+    SafeAreaProvider: (props: SafeAreaProviderProps) =>
+      libraryMock.SafeAreaProvider({ ...props, initialMetrics }),
+  };
+});
 
-jest.mock(
-  'react-native-safe-area-context',
-  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
-);
+// An icon whose font is not loaded sets state asynchronously, outside `act`.
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 
-let consoleMessages: string[] = [];
+const consoleMessages: string[] = [];
 
 // A test that expects a message replaces the method with `jest.spyOn(...).mockImplementation()`.
 beforeEach(() => {
-  consoleMessages = [];
   for (const level of ['error', 'warn'] as const) {
     console[level] = (...args: unknown[]) => {
       consoleMessages.push(`console.${level}: ${format(...args)}`);
@@ -22,7 +29,8 @@ beforeEach(() => {
 });
 
 afterEach(() => {
-  if (consoleMessages.length > 0) {
-    throw new Error(`Unexpected console output:\n\n${consoleMessages.join('\n\n')}`);
+  const messages = consoleMessages.splice(0);
+  if (messages.length > 0) {
+    throw new Error(`Unexpected console output:\n\n${messages.join('\n\n')}`);
   }
 });

@@ -1,0 +1,40 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import type { Page } from '@playwright/test';
+
+import { type OpenApp, test } from './fixtures';
+
+const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
+const CAPTURE_INTERVAL_MS = 250;
+const MAX_CAPTURE_COUNT = 10;
+
+/** Returns the first frame that repeats, or the last one when a spinner never stops. */
+async function captureStableFrame(page: Page): Promise<Buffer> {
+  await page.evaluate(() => document.fonts.ready);
+  let frame = await page.screenshot();
+  for (let captureCount = 1; captureCount < MAX_CAPTURE_COUNT; captureCount += 1) {
+    await page.waitForTimeout(CAPTURE_INTERVAL_MS);
+    const previousFrame = frame;
+    frame = await page.screenshot();
+    if (frame.equals(previousFrame)) {
+      break;
+    }
+  }
+  return frame;
+}
+
+/** Declares a test that runs `prepareState` and writes `screenshots/<project>/<name>.png`. */
+export function captureState(
+  name: string,
+  prepareState: (fixtures: { page: Page; openApp: OpenApp }) => Promise<void>,
+) {
+  test(name, async ({ page, openApp }, { project }) => {
+    await prepareState({ page, openApp });
+    const frame = await captureStableFrame(page);
+
+    const projectDirectory = path.join(OUTPUT_DIRECTORY, project.name);
+    await mkdir(projectDirectory, { recursive: true });
+    await writeFile(path.join(projectDirectory, `${name}.png`), frame);
+  });
+}
