@@ -1,6 +1,6 @@
 import { palette } from './palette';
 
-/** Colors of the drawn parts that are the same in both themes. */
+/** Colors that only the drawn parts use. */
 export const artworkColors = {
   moonHighlight: '#FFFDF0',
   moonLimb: '#F6E8BC',
@@ -22,6 +22,7 @@ export const artworkColors = {
   waterForeground: '#0C373E',
   ripple: palette.mint,
   headerTrees: '#03161A',
-  timelineCurve: '#7FA9A8',
+  timelineCurveLight: '#6F9C9B',
+  timelineCurveDark: '#9FC4C1',
   timelinePressed: '#7FA9A859',
 } as const;

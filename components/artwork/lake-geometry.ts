@@ -19,8 +19,8 @@ export const DISTANT_TREES_PATH = createPineRowPath({
   startX: 0,
   endX: SCENE_WIDTH,
   baseY: HORIZON_Y + 2,
-  spacing: 7,
-  getMaxHeight: (x) => Math.min(9 + Math.abs(x - CENTER_X) * 0.26, 50),
+  spacing: 4.5,
+  getMaxHeight: (x) => Math.min(14 + Math.abs(x - CENTER_X) * 0.24, 50),
   seed: 11,
 });
 
@@ -42,13 +42,13 @@ export const FOREGROUND_TREES_PATH = [
   { x: 60, baseY: 424, height: 215 },
   { x: 128, baseY: 428, height: 180 },
   { x: 182, baseY: 426, height: 262 },
-  { x: 238, baseY: 430, height: 190 },
-  { x: 292, baseY: 432, height: 244 },
-  { x: 336, baseY: 438, height: 128 },
-  { x: 640, baseY: 440, height: 104 },
-  { x: 678, baseY: 434, height: 204 },
-  { x: 734, baseY: 430, height: 168 },
-  { x: 786, baseY: 426, height: 250 },
+  { x: 246, baseY: 430, height: 190 },
+  { x: 300, baseY: 432, height: 244 },
+  { x: 344, baseY: 440, height: 116 },
+  { x: 628, baseY: 442, height: 96 },
+  { x: 664, baseY: 436, height: 200 },
+  { x: 722, baseY: 430, height: 168 },
+  { x: 776, baseY: 426, height: 250 },
   { x: 846, baseY: 428, height: 186 },
   { x: 910, baseY: 424, height: 224 },
 ]
@@ -89,5 +89,7 @@ export const RIPPLES_PATH = Array.from({ length: 34 }, (_, index) => {
 
 /** A horizontal lens shape that tapers to a point at each end. */
 function createRipplePath(x: number, y: number, halfWidth: number, thickness: number): string {
-  return `M${x - halfWidth} ${y}Q${x} ${y - thickness} ${x + halfWidth} ${y}Q${x} ${y + thickness} ${x - halfWidth} ${y}Z`;
+  const left = `${x - halfWidth} ${y}`;
+  const right = `${x + halfWidth} ${y}`;
+  return `M${left}Q${x} ${y - thickness} ${right}Q${x} ${y + thickness} ${left}Z`;
 }

@@ -31,7 +31,7 @@ const GLOW_RADIUS = 92;
 const MIN_GLOW_OPACITY = 0.08;
 const MAX_GLOW_OPACITY = 0.36;
 /** Below 1, so that the maria show faintly on the unlit side, as in earthshine. */
-const SHADOW_OPACITY = 0.93;
+const SHADOW_OPACITY = 0.97;
 
 export function Moon({
   phaseAngle,

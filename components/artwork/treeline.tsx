@@ -28,8 +28,8 @@ export function Treeline({ style }: TreelineProps): ReactElement {
         viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
         preserveAspectRatio="xMidYMin slice"
       >
-        <Path d={BACK_ROW_PATH} fill={artworkColors.headerTrees} fillOpacity={0.16} />
-        <Path d={FRONT_ROW_PATH} fill={artworkColors.headerTrees} fillOpacity={0.22} />
+        <Path d={BACK_ROW_PATH} fill={artworkColors.headerTrees} fillOpacity={0.2} />
+        <Path d={FRONT_ROW_PATH} fill={artworkColors.headerTrees} fillOpacity={0.26} />
       </Svg>
     </View>
   );

@@ -1,5 +1,5 @@
 /** The distance from the horizon to the zenith, as a fraction of the sky's height. */
-const AMPLITUDE = 0.36;
+const AMPLITUDE = 0.33;
 
 /**
  * The vertical position of `altitude` degrees: 0 at the top, 0.5 at the horizon. The sine keeps

@@ -4,16 +4,15 @@ import type { Instant } from '@/domain/time/instant';
 import type { TimeDisplay } from '@/domain/time/types';
 import { resolveWallClockTime } from '@/domain/time/zone';
 
-import { getDayPosition } from './day-position';
+import { clampValue, getDayPosition } from './day-position';
 
 export interface AxisTick {
   position: number;
   label: string;
 }
 
-const NOON_HOUR = 12;
-/** Five labels collide below this window width, in dp at a font scale of 1. */
-const MIN_WIDTH_FOR_FIVE_TICKS = 310;
+/** The shortest distance, in dp of `scaledWindowWidth`, at which two labels stay apart. */
+const MIN_TICK_DISTANCE = 76;
 
 /**
  * Ticks at both ends of the day and at the real positions of the wall clock hours between them.
@@ -24,17 +23,24 @@ export function computeAxisTicks(
   display: TimeDisplay,
   scaledWindowWidth: number,
 ): AxisTick[] {
-  const innerHours =
-    scaledWindowWidth >= MIN_WIDTH_FOR_FIVE_TICKS ? [6, NOON_HOUR, 18] : [NOON_HOUR];
-  const instants = [
-    day.start,
-    ...innerHours.map((hour) => resolveWallClockTime(date, hour, zone)),
-    day.end,
-  ];
-  return instants.map((instant) => ({
-    position: getDayPosition(instant, day),
+  const createTick = (instant: Instant): AxisTick => ({
+    position: clampValue(getDayPosition(instant, day), 0, 1),
     label: formatTickLabel(instant, display),
-  }));
+  });
+  const createHourTick = (hour: number): AxisTick =>
+    createTick(resolveWallClockTime(date, hour, zone));
+
+  const start = createTick(day.start);
+  const morning = createHourTick(6);
+  const noon = createHourTick(12);
+  const evening = createHourTick(18);
+  const end = createTick(day.end);
+
+  // The end labels are aligned inward, so the outer pairs collide first.
+  const tickDistance = Math.min(morning.position, 1 - evening.position) * scaledWindowWidth;
+  return tickDistance >= MIN_TICK_DISTANCE
+    ? [start, morning, noon, evening, end]
+    : [start, noon, end];
 }
 
 function formatTickLabel(instant: Instant, display: TimeDisplay): string {

@@ -12,7 +12,9 @@ export interface Span {
 /** The position of `instant` along `day`: 0 at its start, 1 at its end, unbounded outside it. */
 export function getDayPosition(instant: Instant, day: Interval): number {
   const startMs = toEpochMs(day.start);
-  return (toEpochMs(instant) - startMs) / (toEpochMs(day.end) - startMs);
+  // A date that its zone skipped has a length of 0.
+  const lengthMs = Math.max(toEpochMs(day.end) - startMs, 1);
+  return (toEpochMs(instant) - startMs) / lengthMs;
 }
 
 /** The part of `interval` that lies inside `day`. */

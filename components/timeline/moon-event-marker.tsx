@@ -14,7 +14,7 @@ interface MoonEventMarkerProps {
   time: IsoInstant;
 }
 
-const MARKER_SIZE = 9;
+const MARKER_SIZE = 8;
 
 /** A dot on the altitude curve, or nothing when `time` is on an adjacent day. */
 export function MoonEventMarker({ forecast, time }: MoonEventMarkerProps): ReactElement | null {

@@ -22,12 +22,12 @@ export function TimelineAxis({ forecast, display }: TimelineAxisProps): ReactEle
   const ticks = computeAxisTicks(forecast, display, width / fontScale);
   return (
     <View aria-hidden style={styles.axis}>
-      {ticks.map(({ position, label }) => {
-        const isInner = position > 0 && position < 1;
+      {ticks.map(({ position, label }, index) => {
+        const isInner = index > 0 && index < ticks.length - 1;
         const left = formatPercentage(position - LABEL_BOX_WIDTH / 2);
         return (
           <Text
-            key={position}
+            key={index}
             variant="caption"
             color="textMuted"
             style={isInner && [styles.innerLabel, { left }]}

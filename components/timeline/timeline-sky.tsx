@@ -27,7 +27,8 @@ const LEVEL_COLORS: Record<LightLevel, ColorName> = {
 
 /** The light through the day and, optionally, the moon's altitude over the horizon. */
 export function TimelineSky({ forecast, showsAltitude }: TimelineSkyProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
+  const curveColor = isDark ? artworkColors.timelineCurveDark : artworkColors.timelineCurveLight;
   const gradientId = useId();
   return (
     <Svg
@@ -53,13 +54,13 @@ export function TimelineSky({ forecast, showsAltitude }: TimelineSkyProps): Reac
             y1={HEIGHT / 2}
             x2={WIDTH}
             y2={HEIGHT / 2}
-            stroke={artworkColors.timelineCurve}
+            stroke={curveColor}
             strokeDasharray={[2, 4]}
           />
           <Path
             d={createAltitudePath(forecast.moonAltitudes, WIDTH, HEIGHT)}
             fill="none"
-            stroke={artworkColors.timelineCurve}
+            stroke={curveColor}
             strokeWidth={1.6}
             strokeLinejoin="round"
           />
