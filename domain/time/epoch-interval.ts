@@ -1,0 +1,31 @@
+import { toEpochMs, toIsoInstant } from '@/domain/time/instant';
+import type { Interval } from '@/domain/time/types';
+
+/** The half-open interval [start, end) in epoch milliseconds. */
+export interface EpochInterval {
+  start: number;
+  end: number;
+}
+
+export function toEpochInterval(interval: Interval): EpochInterval {
+  return { start: toEpochMs(interval.start), end: toEpochMs(interval.end) };
+}
+
+export function toIsoInterval(interval: EpochInterval): Interval {
+  return { start: toIsoInstant(interval.start), end: toIsoInstant(interval.end) };
+}
+
+export function createCenteredInterval(centerMs: number, halfWidthMs: number): EpochInterval {
+  return { start: centerMs - halfWidthMs, end: centerMs + halfWidthMs };
+}
+
+export function containsInstant(interval: EpochInterval, epochMs: number): boolean {
+  return interval.start <= epochMs && epochMs < interval.end;
+}
+
+/** Returns the common part, or null when the intervals are disjoint or only touch. */
+export function intersectIntervals(a: EpochInterval, b: EpochInterval): EpochInterval | null {
+  const start = Math.max(a.start, b.start);
+  const end = Math.min(a.end, b.end);
+  return start < end ? { start, end } : null;
+}
