@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
+import { MS_PER_MINUTE } from '@/domain/time/instant';
+
 import { useForegroundListener } from './use-foreground-listener';
 import { useServices } from './use-services';
 import { useStores } from './use-stores';
-
-const MS_PER_MINUTE = 60_000;
 
 /** Keeps the system store's time and regional settings current. Call it once, at the root. */
 export function useSystemSync(): void {

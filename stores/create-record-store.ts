@@ -32,7 +32,9 @@ function parseFields<Value>(
 ): { value: Value; isIntact: boolean } {
   const data = parseRecord(text);
   const fields = Object.entries(data ?? {});
-  const validFields = fields.filter(([name, field]) => schema.shape[name]?.safeParse(field).success);
+  const validFields = fields.filter(
+    ([name, field]) => schema.shape[name]?.safeParse(field).success,
+  );
   return {
     value: { ...defaultValue, ...Object.fromEntries(validFields) },
     isIntact: data !== null && validFields.length === fields.length,

@@ -8,6 +8,7 @@ const lightColors = {
   surfaceVariant: '#F7F6F2',
   header: palette.teal700,
   headerControl: '#FFFFFF1F',
+  heroSurface: palette.teal700,
   headerSelection: palette.cream,
   onHeaderSelection: palette.teal700,
   onHeader: palette.white,

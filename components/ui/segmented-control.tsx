@@ -27,7 +27,7 @@ export interface SegmentOption<Value> {
   label: string;
 }
 
-interface SegmentedControlProps<Value> {
+export interface SegmentedControlProps<Value> {
   label: string;
   options: readonly SegmentOption<Value>[];
   value: Value;

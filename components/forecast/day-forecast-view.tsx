@@ -1,0 +1,99 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Treeline } from '@/components/artwork/treeline';
+import { ScrollContent } from '@/components/ui/scroll-content';
+import { StorageNotice } from '@/components/ui/storage-notice';
+import { getDayForecast } from '@/domain/forecast/forecast-cache';
+import type { Place } from '@/domain/location/place';
+import type { CalendarDate } from '@/domain/time/types';
+import { useModal } from '@/hooks/use-modal';
+import { createThemedStyles } from '@/hooks/use-theme';
+import { useTimeDisplay } from '@/hooks/use-time-display';
+import { spacing } from '@/styles/tokens';
+
+import { DaySummary } from './day-summary';
+import { PeriodDetailSheet, type PeriodSelection } from './period-detail-sheet';
+import { PeriodsCard } from './periods-card';
+import { RatingExplanationSheet } from './rating-explanation-sheet';
+import { SunMoonCard } from './sun-moon-card';
+import { UnknownZoneNotice } from './unknown-zone-notice';
+
+/** How far the header color continues behind the first card. */
+const CARD_OVERLAP = spacing.lg;
+/** The header color extends above the content to cover the overscroll on iOS. */
+const OVERSCROLL_HEIGHT = 1000;
+
+interface DayForecastViewProps {
+  place: Place;
+  date: CalendarDate;
+  /** Controls that change `date`, drawn on the header color. */
+  dateControls: ReactNode;
+  /** Content below the cards. */
+  children?: ReactNode;
+}
+
+/** One day's forecast with its sheets. It continues the header of a `Screen` with no stripe. */
+export function DayForecastView({
+  place,
+  date,
+  dateControls,
+  children,
+}: DayForecastViewProps): ReactElement {
+  const styles = useStyles();
+  const display = useTimeDisplay(place.timeZone);
+  const forecast = getDayForecast({ date, lat: place.lat, lon: place.lon, zone: display.zone });
+  const periodSheet = useModal<PeriodSelection>();
+  const [isExplanationOpen, setIsExplanationOpen] = useState(false);
+
+  return (
+    <>
+      <ScrollContent contentContainerStyle={styles.content}>
+        <View style={styles.hero}>
+          <View style={styles.backdrop}>
+            <Treeline style={styles.treeline} />
+          </View>
+          {dateControls}
+          <DaySummary forecast={forecast} onExplainPress={() => setIsExplanationOpen(true)} />
+        </View>
+        <StorageNotice />
+        <UnknownZoneNotice unknownZone={display.unknownZone} />
+        <PeriodsCard
+          forecast={forecast}
+          display={display}
+          onPeriodPress={(period) => periodSheet.open({ place, forecast, period })}
+        />
+        <SunMoonCard forecast={forecast} display={display} />
+        {children}
+      </ScrollContent>
+      <PeriodDetailSheet sheet={periodSheet} />
+      <RatingExplanationSheet
+        isOpen={isExplanationOpen}
+        place={place}
+        forecast={forecast}
+        display={display}
+        onClose={() => setIsExplanationOpen(false)}
+      />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  content: { gap: spacing.sm, paddingTop: 0 },
+  hero: {
+    gap: spacing.md,
+    marginHorizontal: -spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+  backdrop: {
+    position: 'absolute',
+    top: -OVERSCROLL_HEIGHT,
+    bottom: -(spacing.sm + CARD_OVERLAP),
+    left: 0,
+    right: 0,
+    justifyContent: 'flex-end',
+    backgroundColor: colors.header,
+  },
+  treeline: { height: 48 },
+}));

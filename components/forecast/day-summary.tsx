@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import type { DayForecast } from '@/domain/forecast/types';
+import { formatLongDate } from '@/domain/time/format-date';
+import { formatZoneCity } from '@/domain/time/format-zone';
+import { MIN_TOUCH_TARGET, spacing } from '@/styles/tokens';
+
+import { ForecastMoon } from './forecast-moon';
+import { RatingStars } from './rating-stars';
+import { RATING_LABELS } from './rating-text';
+
+interface DaySummaryProps {
+  forecast: DayForecast;
+  onExplainPress(): void;
+}
+
+/** The date, rating and moon, drawn on the header color. */
+export function DaySummary({ forecast, onExplainPress }: DaySummaryProps): ReactElement {
+  return (
+    <View style={styles.summary}>
+      <View style={styles.ratingColumn}>
+        <Text variant="footnoteStrong" color="onHeaderMuted">
+          {`${formatLongDate(forecast.date)} · ${formatZoneCity(forecast.zone)}\u00A0time`}
+        </Text>
+        <View style={styles.ratingRow}>
+          <Text role="heading" variant="display" color="onHeader">
+            {RATING_LABELS[forecast.rating]}
+          </Text>
+          <RatingStars rating={forecast.rating} size={22} variant="header" />
+        </View>
+        <Touchable label="Why this rating" onPress={onExplainPress} style={styles.link}>
+          <Text variant="label" color="headerLink" style={styles.linkText}>
+            Why this rating
+          </Text>
+          <Icon name="chevron-forward" size={14} color="headerLink" />
+        </Touchable>
+      </View>
+      <View accessible style={styles.moonColumn}>
+        <ForecastMoon forecast={forecast} size={54} hasGlow />
+        <View>
+          <Text variant="captionStrong" color="onHeaderMuted" align="center">
+            {forecast.phaseName}
+          </Text>
+          <Text variant="captionStrong" color="onHeaderMuted" align="center">
+            {`${Math.round(forecast.illumination * 100)}% lit`}
+          </Text>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', gap: spacing.sm },
+  ratingColumn: { flex: 1 },
+  ratingRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  link: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    minHeight: MIN_TOUCH_TARGET,
+    marginTop: -spacing.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+  },
+  linkText: { flexShrink: 1 },
+  moonColumn: { minWidth: 92, maxWidth: '40%', alignItems: 'center', gap: spacing.xs },
+});

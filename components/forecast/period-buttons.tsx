@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import type { DayForecast, Period } from '@/domain/forecast/types';
+import { hasSunOverlap } from '@/domain/periods/select-periods';
+import { formatTime } from '@/domain/time/format-time';
+import type { TimeDisplay } from '@/domain/time/types';
+import { createThemedStyles } from '@/hooks/use-theme';
+import { radii, spacing } from '@/styles/tokens';
+
+import { formatPeriodLabel, PERIOD_KIND_LABELS } from './period-text';
+
+/** Window width per button, in dp, within which the smaller type keeps the buttons on one row. */
+const COMPACT_WIDTH_RANGE = { min: 75, max: 90 };
+
+interface PeriodButtonsProps {
+  forecast: DayForecast;
+  display: TimeDisplay;
+  highlightedPeriod: Period | undefined;
+  onPeriodPress(period: Period): void;
+}
+
+export function PeriodButtons({
+  forecast,
+  display,
+  highlightedPeriod,
+  onPeriodPress,
+}: PeriodButtonsProps): ReactElement {
+  const styles = useStyles();
+  const widthPerButton = useWindowDimensions().width / forecast.periods.length;
+  const isCompact =
+    widthPerButton >= COMPACT_WIDTH_RANGE.min && widthPerButton < COMPACT_WIDTH_RANGE.max;
+
+  return (
+    <View style={styles.row}>
+      {forecast.periods.map((period) => {
+        const isStarred = hasSunOverlap(forecast, period);
+        const overlapLabel = isStarred ? ', near sunrise or sunset' : '';
+        return (
+          <Touchable
+            key={period.centerEvent + period.centerTime}
+            testID="period-button"
+            label={formatPeriodLabel(period, display) + overlapLabel}
+            onPress={() => onPeriodPress(period)}
+            style={[
+              styles.button,
+              styles[period.kind],
+              period === highlightedPeriod && styles.highlighted,
+            ]}
+          >
+            <View style={[styles.kindRow, isCompact && styles.compactKindRow]}>
+              <Text variant="captionStrong" color="primary">
+                {PERIOD_KIND_LABELS[period.kind]}
+              </Text>
+              {isStarred && <Icon name="star" size={11} color="ratingStar" />}
+            </View>
+            <Text variant={isCompact ? 'captionStrong' : 'labelStrong'} isTabular>
+              {formatTime(period.start, display)}
+            </Text>
+            <Text variant="caption" color="textMuted" isTabular>
+              {formatTime(period.end, display)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  button: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingVertical: spacing.xs + 2,
+    borderRadius: radii.tile,
+    borderWidth: 1.5,
+    borderColor: 'transparent',
+  },
+  major: { backgroundColor: colors.majorPeriodContainer },
+  minor: { backgroundColor: colors.minorPeriodContainer },
+  highlighted: { borderColor: colors.primary },
+  // The minimum width exceeds the longest time, which makes all buttons equally wide.
+  kindRow: {
+    minWidth: 68,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
+  compactKindRow: { minWidth: 56 },
+}));

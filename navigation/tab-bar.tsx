@@ -1,0 +1,95 @@
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { useContext, type ReactElement } from 'react';
+import { Platform, View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { useServices } from '@/hooks/use-services';
+import { createThemedStyles } from '@/hooks/use-theme';
+import { radii, shadows, spacing } from '@/styles/tokens';
+import type { TabParamList } from '@/types/navigation';
+
+const TAB_ICONS: Record<keyof TabParamList, { selected: IconName; default: IconName }> = {
+  Today: { selected: 'moon', default: 'moon-outline' },
+  Settings: { selected: 'settings', default: 'settings-outline' },
+};
+
+/** Android's inset can be filled with buttons; the top of iOS's is clear of the home indicator. */
+const INSET_ADJUSTMENT = Platform.OS === 'android' ? spacing.sm : -spacing.md;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
+  const { system } = useServices();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const paddingBottom = Math.max(insets.bottom + INSET_ADJUSTMENT, spacing.md);
+
+  function selectTab({ key, name }: (typeof state.routes)[number]): void {
+    system.playSelectionHaptic();
+    const event = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    if (!event.defaultPrevented) navigation.navigate(name);
+  }
+
+  return (
+    <View
+      style={[styles.frame, { paddingBottom }]}
+      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
+    >
+      <View role="tablist" style={styles.bar}>
+        {state.routes.map((route, index) => {
+          const isSelected = index === state.index;
+          const icons = TAB_ICONS[route.name as keyof TabParamList];
+          const color = isSelected ? 'onHeaderSelection' : 'onHeaderMuted';
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              label={route.name}
+              aria-selected={isSelected}
+              onPress={() => selectTab(route)}
+              style={[styles.tab, isSelected && styles.selectedTab]}
+            >
+              <Icon name={isSelected ? icons.selected : icons.default} size={22} color={color} />
+              <Text
+                variant="captionStrong"
+                color={color}
+                allowFontScaling={false}
+                numberOfLines={1}
+              >
+                {route.name}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  frame: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    bottom: 0,
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    flexDirection: 'row',
+    padding: spacing.xs + 2,
+    borderRadius: radii.full,
+    backgroundColor: colors.header,
+    boxShadow: shadows.floating,
+  },
+  tab: {
+    flex: 1,
+    height: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+  },
+  selectedTab: { backgroundColor: colors.headerSelection },
+}));

@@ -1,0 +1,22 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { SettingsScreen } from '@/screens/settings-screen';
+import { TodayScreen } from '@/screens/today-screen';
+import type { TabParamList } from '@/types/navigation';
+
+import { TabBar } from './tab-bar';
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tabs.Screen name="Today" component={TodayScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
+    </Tabs.Navigator>
+  );
+}
