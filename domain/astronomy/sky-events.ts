@@ -17,6 +17,7 @@ export interface SkyEvents {
   moonHorizon: Crossings;
   moonMaxima: number[];
   moonMinima: number[];
+  computeSunAltitude: AltitudeFunction;
   computeMoonAltitude: AltitudeFunction;
 }
 
@@ -44,6 +45,7 @@ export function findSkyEvents(
     moonHorizon: findCrossings(moonProfile, 0),
     moonMaxima: moonProfile.maxima,
     moonMinima: moonProfile.minima,
+    computeSunAltitude,
     computeMoonAltitude,
   };
 }

@@ -39,7 +39,7 @@ export function computeDayForecast({ date, lat, lon, zone }: ForecastQuery): Day
     rise: sky.moonHorizon.ascending,
     set: sky.moonHorizon.descending,
   };
-  const periods = buildPeriods(moonEvents, sky.sunHorizon.intervalsAbove, day);
+  const periods = buildPeriods(moonEvents, sky.computeSunAltitude, day);
 
   const lunation = findLunation(noonMs);
   const nearestSyzygy = findNearestSyzygy(lunation, noonMs);

@@ -1,6 +1,6 @@
+import type { AltitudeFunction } from '@/domain/astronomy/altitude';
 import type { MoonEvent, Period, PeriodKind } from '@/domain/forecast/types';
 import {
-  containsInstant,
   createCenteredInterval,
   type EpochInterval,
   intersectIntervals,
@@ -22,11 +22,11 @@ const MOON_EVENTS: MoonEvent[] = ['overhead', 'underfoot', 'rise', 'set'];
 
 /**
  * Returns every period whose window intersects `day`, ordered by center. `moonEvents` (epoch
- * milliseconds) and `daylightIntervals` must extend past `day` by the half width of a major.
+ * milliseconds) must extend past `day` by the half width of a major.
  */
 export function buildPeriods(
   moonEvents: Record<MoonEvent, number[]>,
-  daylightIntervals: EpochInterval[],
+  computeSunAltitude: AltitudeFunction,
   day: EpochInterval,
 ): Period[] {
   const periods: Period[] = [];
@@ -43,7 +43,7 @@ export function buildPeriods(
         centerEvent,
         centerTime: toIsoInstant(centerMs),
         ...toIsoInterval(span),
-        inDaylight: daylightIntervals.some((daylight) => containsInstant(daylight, centerMs)),
+        inDaylight: computeSunAltitude(centerMs) > 0,
       });
     }
   }
