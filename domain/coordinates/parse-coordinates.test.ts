@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { formatCoordinate, formatCoordinates } from './format-coordinates';
 import { parseCoordinate, parseCoordinatePair } from './parse-coordinates';
