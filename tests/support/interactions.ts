@@ -13,7 +13,10 @@ export async function advanceTime(durationMs: number) {
 
 /** Runs `action`, commits the renders that it causes, then lets their animations finish. */
 export async function performAction(action: () => void) {
-  await act(async () => action());
+  await act(async () => {
+    // Not awaited: `fireEvent` returns the handler's promise, which may wait for a fake timer.
+    action();
+  });
   await advanceTime(ANIMATION_SETTLE_MS);
 }
 
