@@ -37,7 +37,7 @@ export function usePlaceActions(onDismiss?: () => void): PlaceActions {
 
   return {
     locationStatus: currentLocation.status,
-    locate: currentLocation.locate,
+    locate: () => void currentLocation.locate(),
     selectPlace(place) {
       currentLocation.cancel();
       commitPlace(place);

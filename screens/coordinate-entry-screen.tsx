@@ -27,8 +27,8 @@ export function CoordinateEntryScreen({
 
   return (
     <Screen title="Enter coordinates" onBack={navigation.goBack}>
-      {locationRefusal && <LocationRefusalNotice refusal={locationRefusal} />}
       <CoordinateForm
+        header={locationRefusal && <LocationRefusalNotice refusal={locationRefusal} />}
         initialValue={activePlace?.type === 'manual' ? activePlace : null}
         onDirtyChange={setIsDirty}
         onSubmit={savePlace}

@@ -13,8 +13,9 @@ export type FixResult =
 export async function requestFix(location: LocationService): Promise<FixResult> {
   try {
     const permission = await location.requestPermission();
-    if (permission !== 'granted') return { ok: false, failure: permission };
+    // iOS reports a denied permission while location services are off, so check them first.
     if (!(await location.isEnabled())) return { ok: false, failure: 'servicesDisabled' };
+    if (permission !== 'granted') return { ok: false, failure: permission };
     const coordinates = await withTimeout(location.getCurrentCoordinates(), FIX_TIMEOUT_MS);
     return { ok: true, coordinates };
   } catch {

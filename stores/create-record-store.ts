@@ -33,7 +33,8 @@ function parseFields<Value>(
   const data = parseRecord(text);
   const fields = Object.entries(data ?? {});
   const validFields = fields.filter(
-    ([name, field]) => schema.shape[name]?.safeParse(field).success,
+    ([name, field]) =>
+      Object.hasOwn(schema.shape, name) && schema.shape[name].safeParse(field).success,
   );
   return {
     value: { ...defaultValue, ...Object.fromEntries(validFields) },

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { FormProvider, useForm, useFormState } from 'react-hook-form';
 
 import { Button } from '@/components/ui/button';
@@ -16,12 +16,15 @@ import { CoordinateFormatHint } from './coordinate-format-hint';
 import { useCoordinateFields } from './use-coordinate-fields';
 
 interface CoordinateFormProps {
+  /** Content above the fields. */
+  header?: ReactNode;
   initialValue: ZonedCoordinates | null;
   onSubmit(value: ZonedCoordinates): void;
   onDirtyChange?(isDirty: boolean): void;
 }
 
 export function CoordinateForm({
+  header,
   initialValue,
   onSubmit,
   onDirtyChange,
@@ -40,6 +43,7 @@ export function CoordinateForm({
   return (
     <FormProvider {...form}>
       <FormLayout footer={<SaveButton onPress={form.handleSubmit((value) => onSubmit(value))} />}>
+        {header}
         <CoordinateEditor />
         <CoordinateFormatHint />
       </FormLayout>

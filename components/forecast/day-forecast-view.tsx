@@ -51,7 +51,7 @@ export function DayForecastView({
       <ScrollContent contentContainerStyle={styles.content}>
         <View style={styles.hero}>
           <View style={styles.backdrop}>
-            <Treeline style={styles.treeline} />
+            <Treeline />
           </View>
           {dateControls}
           <DaySummary forecast={forecast} onExplainPress={() => setIsExplanationOpen(true)} />
@@ -95,5 +95,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'flex-end',
     backgroundColor: colors.header,
   },
-  treeline: { height: 48 },
 }));

@@ -5,8 +5,8 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { DayForecast } from '@/domain/forecast/types';
-import { formatLongDate } from '@/domain/time/format-date';
 import { formatZoneCity } from '@/domain/time/format-zone';
+import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { MIN_TOUCH_TARGET, spacing } from '@/styles/tokens';
 
 import { ForecastMoon } from './forecast-moon';
@@ -20,11 +20,12 @@ interface DaySummaryProps {
 
 /** The date, rating and moon, drawn on the header color. */
 export function DaySummary({ forecast, onExplainPress }: DaySummaryProps): ReactElement {
+  const formatDate = useDateFormatter();
   return (
     <View style={styles.summary}>
       <View style={styles.ratingColumn}>
         <Text variant="footnoteStrong" color="onHeaderMuted">
-          {`${formatLongDate(forecast.date)} · ${formatZoneCity(forecast.zone)}\u00A0time`}
+          {`${formatDate(forecast.date)} · ${formatZoneCity(forecast.zone)}\u00A0time`}
         </Text>
         <View style={styles.ratingRow}>
           <Text role="heading" variant="display" color="onHeader">

@@ -1,5 +1,5 @@
 import type { DayForecast, Period } from '@/domain/forecast/types';
-import { containsInstant } from '@/domain/periods/select-periods';
+import { containsInstant } from '@/domain/time/epoch-interval';
 import { formatTime, formatTimeRange } from '@/domain/time/format-time';
 import type { TimeDisplay } from '@/domain/time/types';
 

@@ -58,7 +58,8 @@ export function PeriodButtons({
               {isStarred && <Icon name="star" size={11} color="ratingStar" />}
             </View>
             <Text variant={isCompact ? 'captionStrong' : 'labelStrong'} isTabular>
-              {formatTime(period.start, display)}
+              {/* A start time from the previous evening would read as tonight's. */}
+              {period.start < forecast.day.start ? 'Until' : formatTime(period.start, display)}
             </Text>
             <Text variant="caption" color="textMuted" isTabular>
               {formatTime(period.end, display)}

@@ -4,7 +4,7 @@ import { getDayForecast } from '@/domain/forecast/forecast-cache';
 import type { DayForecast, Period } from '@/domain/forecast/types';
 import { findCurrentOrNextPeriod } from '@/domain/periods/select-periods';
 import { addDays } from '@/domain/time/calendar-date';
-import { formatDuration } from '@/domain/time/format-time';
+import { formatDuration, formatTime, formatTimeRange } from '@/domain/time/format-time';
 import { MS_PER_MINUTE, toEpochMs } from '@/domain/time/instant';
 import type { IsoInstant, TimeDisplay } from '@/domain/time/types';
 import { useNow } from '@/hooks/use-system';
@@ -22,26 +22,27 @@ function formatTimeUntil(instant: IsoInstant, nowMs: number): string {
   return formatDuration(Math.ceil((toEpochMs(instant) - nowMs) / MS_PER_MINUTE));
 }
 
-function formatCountdown({ kind, start, end }: Period, nowMs: number): string {
-  return nowMs < toEpochMs(start)
-    ? `${PERIOD_KIND_LABELS[kind]} in ${formatTimeUntil(start, nowMs)}`
-    : `${PERIOD_KIND_LABELS[kind]} now · ${formatTimeUntil(end, nowMs)} left`;
+function findNextDayPeriod(
+  { date, lat, lon, zone }: DayForecast,
+  nowMs: number,
+): Period | undefined {
+  const { periods } = getDayForecast({ date: addDays(date, 1), lat, lon, zone });
+  return findCurrentOrNextPeriod(periods, nowMs);
 }
 
 /** Counts down to the current or next period; after today's last, names tomorrow's first. */
 export function PeriodCountdown({ forecast, display }: PeriodCountdownProps): ReactElement | null {
   const now = useNow();
-  const period = findCurrentOrNextPeriod(forecast.periods, now);
-  if (period) {
-    return (
-      <PeriodHeadline title={formatCountdown(period, now)} period={period} display={display} />
-    );
-  }
+  const todayPeriod = findCurrentOrNextPeriod(forecast.periods, now);
+  const period = todayPeriod ?? findNextDayPeriod(forecast, now);
+  if (!period) return null;
 
-  const { date, lat, lon, zone } = forecast;
-  const nextDay = getDayForecast({ date: addDays(date, 1), lat, lon, zone });
-  const nextDayPeriod = findCurrentOrNextPeriod(nextDay.periods, now);
-  if (!nextDayPeriod) return null;
-  const title = `${PERIOD_KIND_LABELS[nextDayPeriod.kind]} tomorrow`;
-  return <PeriodHeadline title={title} period={nextDayPeriod} display={display} />;
+  const { kind, start, end } = period;
+  const kindLabel = PERIOD_KIND_LABELS[kind];
+  if (toEpochMs(start) <= now) {
+    const title = `${kindLabel} now · ${formatTimeUntil(end, now)} left`;
+    return <PeriodHeadline kind={kind} title={title} detail={`to ${formatTime(end, display)}`} />;
+  }
+  const title = `${kindLabel} ${todayPeriod ? `in ${formatTimeUntil(start, now)}` : 'tomorrow'}`;
+  return <PeriodHeadline kind={kind} title={title} detail={formatTimeRange(period, display)} />;
 }

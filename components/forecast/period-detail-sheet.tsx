@@ -6,8 +6,8 @@ import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { DetailCard } from '@/components/ui/detail-card';
 import type { DayForecast, Period } from '@/domain/forecast/types';
 import type { Place } from '@/domain/location/place';
-import { formatLongDate } from '@/domain/time/format-date';
 import { formatUtcOffset, formatZoneCity } from '@/domain/time/format-zone';
+import { useDateFormatter } from '@/hooks/use-date-formatter';
 import type { ModalState } from '@/hooks/use-modal';
 import { useSetting } from '@/hooks/use-settings';
 import { spacing } from '@/styles/tokens';
@@ -29,6 +29,7 @@ export function PeriodDetailSheet({
   sheet: ModalState<PeriodSelection>;
 }): ReactElement | null {
   const clock = useSetting('clock');
+  const formatDate = useDateFormatter();
   if (!sheet.value) return null;
   const { place, forecast, period } = sheet.value;
   const { date, zone } = forecast;
@@ -36,7 +37,7 @@ export function PeriodDetailSheet({
     <BottomSheet
       isOpen={sheet.isOpen}
       title={`${PERIOD_KIND_LABELS[period.kind]} period`}
-      subtitle={`${formatLongDate(date)} · ${formatPlaceName(place)}`}
+      subtitle={`${formatDate(date)} · ${formatPlaceName(place)}`}
       onClose={sheet.close}
     >
       <PeriodWindow period={period} date={date} display={{ zone, clock }} />

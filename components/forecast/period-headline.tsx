@@ -2,22 +2,20 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
-import type { Period } from '@/domain/forecast/types';
-import { formatTimeRange } from '@/domain/time/format-time';
-import type { TimeDisplay } from '@/domain/time/types';
+import type { PeriodKind } from '@/domain/forecast/types';
 import { useTheme } from '@/hooks/use-theme';
 import { radii, spacing } from '@/styles/tokens';
 
 interface PeriodHeadlineProps {
+  kind: PeriodKind;
   title: string;
-  period: Period;
-  display: TimeDisplay;
+  detail: string;
 }
 
-/** The line above the timeline: `title` and the window of `period`. */
-export function PeriodHeadline({ title, period, display }: PeriodHeadlineProps): ReactElement {
+/** The line above the timeline. */
+export function PeriodHeadline({ kind, title, detail }: PeriodHeadlineProps): ReactElement {
   const { colors } = useTheme();
-  const dotColors = { backgroundColor: colors[`${period.kind}Period`], borderColor: colors.header };
+  const dotColors = { backgroundColor: colors[`${kind}Period`], borderColor: colors.header };
   return (
     <View accessible style={styles.headline}>
       <View style={styles.titleRow}>
@@ -27,7 +25,7 @@ export function PeriodHeadline({ title, period, display }: PeriodHeadlineProps):
         </Text>
       </View>
       <Text variant="footnote" color="textMuted" isTabular>
-        {formatTimeRange(period, display)}
+        {detail}
       </Text>
     </View>
   );

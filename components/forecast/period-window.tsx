@@ -7,6 +7,7 @@ import { formatWeekday } from '@/domain/time/format-date';
 import { formatTime } from '@/domain/time/format-time';
 import type { CalendarDate, IsoInstant, TimeDisplay } from '@/domain/time/types';
 import { getDateInZone } from '@/domain/time/zone';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 import { radii, spacing } from '@/styles/tokens';
 
@@ -29,6 +30,7 @@ interface PeriodWindowProps {
 export function PeriodWindow({ period, date, display }: PeriodWindowProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const timeVariant = useIsNarrowWindow() ? 'title' : 'headline';
 
   function appendWeekday(label: string, instant: IsoInstant): string {
     const instantDate = getDateInZone(instant, display.zone);
@@ -43,7 +45,7 @@ export function PeriodWindow({ period, date, display }: PeriodWindowProps): Reac
           <Text variant="overline" color="textMuted">
             {appendWeekday('Starts', period.start)}
           </Text>
-          <Text variant="headline" isTabular>
+          <Text variant={timeVariant} isTabular>
             {formatTime(period.start, display)}
           </Text>
         </View>
@@ -51,7 +53,7 @@ export function PeriodWindow({ period, date, display }: PeriodWindowProps): Reac
           <Text variant="overline" color="textMuted">
             {appendWeekday('Ends', period.end)}
           </Text>
-          <Text variant="headline" isTabular>
+          <Text variant={timeVariant} isTabular>
             {formatTime(period.end, display)}
           </Text>
         </View>

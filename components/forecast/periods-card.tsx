@@ -5,6 +5,7 @@ import { Timeline } from '@/components/timeline/timeline';
 import { Card } from '@/components/ui/card';
 import type { DayForecast, Period } from '@/domain/forecast/types';
 import { findTopPeriod } from '@/domain/periods/select-periods';
+import { formatTimeRange } from '@/domain/time/format-time';
 import type { TimeDisplay } from '@/domain/time/types';
 import { useCurrentOrNextPeriod } from '@/hooks/use-current-or-next-period';
 import { useToday } from '@/hooks/use-system';
@@ -28,7 +29,11 @@ export function PeriodsCard({ forecast, display, onPeriodPress }: PeriodsCardPro
     <Card style={styles.card}>
       {isToday && <PeriodCountdown forecast={forecast} display={display} />}
       {!isToday && topPeriod && (
-        <PeriodHeadline title="Best window" period={topPeriod} display={display} />
+        <PeriodHeadline
+          kind={topPeriod.kind}
+          title="Best window"
+          detail={formatTimeRange(topPeriod, display)}
+        />
       )}
       <Timeline
         forecast={forecast}

@@ -8,8 +8,8 @@ import { ICON_BADGE_SIZE, IconBadge } from '@/components/ui/icon-badge';
 import { Text } from '@/components/ui/text';
 import type { DayForecast } from '@/domain/forecast/types';
 import type { Place } from '@/domain/location/place';
-import { formatLongDate } from '@/domain/time/format-date';
 import type { TimeDisplay } from '@/domain/time/types';
+import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { radii, spacing } from '@/styles/tokens';
 
@@ -33,11 +33,12 @@ export function RatingExplanationSheet({
   display,
   onClose,
 }: RatingExplanationSheetProps): ReactElement {
+  const formatDate = useDateFormatter();
   return (
     <BottomSheet
       isOpen={isOpen}
       title="Why this rating"
-      subtitle={`${formatLongDate(forecast.date)} · ${formatPlaceName(place)}`}
+      subtitle={`${formatDate(forecast.date)} · ${formatPlaceName(place)}`}
       onClose={onClose}
     >
       <RatingBreakdown forecast={forecast} display={display} />

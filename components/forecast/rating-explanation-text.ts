@@ -1,3 +1,4 @@
+import { ONE_POINT_PHASE_DAYS, TWO_POINT_PHASE_DAYS } from '@/domain/forecast/rating';
 import type { DayForecast, MoonEvent, Period, SunOverlap, Syzygy } from '@/domain/forecast/types';
 import { formatTime, formatTimeRange } from '@/domain/time/format-time';
 import type { TimeDisplay } from '@/domain/time/types';
@@ -9,7 +10,7 @@ const PERIOD_NAMES: Record<MoonEvent, string> = {
   set: 'moonset minor',
 };
 
-const PHASE_RULE = 'Within 1.5 days of new or full earns 2 points, within 3.5 days earns 1.';
+const PHASE_RULE = `Within ${TWO_POINT_PHASE_DAYS} days of new or full earns 2 points, within ${ONE_POINT_PHASE_DAYS} days earns 1.`;
 
 export function formatPhaseExplanation({ kind, offsetDays }: Syzygy): string {
   // Rounding up keeps the displayed distance on the same side of each threshold as the exact one.

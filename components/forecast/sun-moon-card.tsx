@@ -9,6 +9,7 @@ import { ValueRow } from '@/components/ui/value-row';
 import type { DayForecast } from '@/domain/forecast/types';
 import { formatTime } from '@/domain/time/format-time';
 import type { TimeDisplay } from '@/domain/time/types';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { spacing } from '@/styles/tokens';
 
 import { formatCivilLight } from './light-text';
@@ -52,12 +53,13 @@ interface EventColumnProps {
 }
 
 function EventColumn({ column: { name, label, color }, times }: EventColumnProps): ReactElement {
+  const isNarrow = useIsNarrowWindow();
   if (times.length === 0) {
     return (
       <View style={styles.column}>
         <Icon name={name} size={22} color="outline" />
         <Text variant="caption" color="textMuted" align="center">
-          {`No\u00A0${name}\ntoday`}
+          {isNarrow ? `No\n${name}\ntoday` : `No ${name}\ntoday`}
         </Text>
       </View>
     );

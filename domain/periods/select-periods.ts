@@ -1,10 +1,6 @@
 import type { DayForecast, Period } from '@/domain/forecast/types';
+import { containsInstant } from '@/domain/time/epoch-interval';
 import { toIsoInstant } from '@/domain/time/instant';
-import type { Interval, IsoInstant } from '@/domain/time/types';
-
-export function containsInstant({ start, end }: Interval, instant: IsoInstant): boolean {
-  return start <= instant && instant < end;
-}
 
 export function hasSunOverlap({ periods, ratingParts }: DayForecast, period: Period): boolean {
   return ratingParts.overlaps.some((overlap) => periods[overlap.periodIndex] === period);

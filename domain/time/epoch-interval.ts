@@ -1,4 +1,4 @@
-import { toEpochMs, toIsoInstant } from '@/domain/time/instant';
+import { type Instant, toEpochMs, toIsoInstant } from '@/domain/time/instant';
 import type { Interval } from '@/domain/time/types';
 
 /** The half-open interval [start, end) in epoch milliseconds. */
@@ -19,8 +19,12 @@ export function createCenteredInterval(centerMs: number, halfWidthMs: number): E
   return { start: centerMs - halfWidthMs, end: centerMs + halfWidthMs };
 }
 
-export function containsInstant(interval: EpochInterval, epochMs: number): boolean {
-  return interval.start <= epochMs && epochMs < interval.end;
+/** Compares epoch milliseconds or ISO instants; both sort chronologically. */
+export function containsInstant<Value extends Instant>(
+  interval: { start: Value; end: Value },
+  instant: Value,
+): boolean {
+  return interval.start <= instant && instant < interval.end;
 }
 
 /** Returns the common part, or null when the intervals are disjoint or only touch. */
