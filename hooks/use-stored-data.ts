@@ -11,11 +11,14 @@ interface StoredData {
 
 /** Combines the load status of all persisted stores. */
 export function useStoredData(): StoredData {
-  const { settings } = useStores();
-  const statuses = [useStore(settings, (state) => state.loadStatus)];
+  const { entitlement, settings } = useStores();
+  const statuses = [
+    useStore(entitlement, (state) => state.loadStatus),
+    useStore(settings, (state) => state.loadStatus),
+  ];
   return {
     isLoading: statuses.includes('loading'),
     hasFailed: statuses.includes('failed'),
-    load: () => [settings].forEach((store) => store.getState().load()),
+    load: () => [entitlement, settings].forEach((store) => store.getState().load()),
   };
 }

@@ -15,6 +15,7 @@ import type { TabParamList } from '@/types/navigation';
 
 const TAB_ICONS: Record<keyof TabParamList, { selected: IconName; default: IconName }> = {
   Today: { selected: 'moon', default: 'moon-outline' },
+  Spots: { selected: 'location', default: 'location-outline' },
   Settings: { selected: 'settings', default: 'settings-outline' },
 };
 

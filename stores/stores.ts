@@ -3,12 +3,16 @@ import { createContext } from 'react';
 import type { RegionalSettings } from '@/services/system-service';
 import type { StorageService } from '@/services/storage-service';
 
+import { createEntitlementStore } from './entitlement-store';
 import { createOverlayStore } from './overlay-store';
+import { createPaywallStore } from './paywall-store';
 import { createSettingsStore } from './settings-store';
 import { createSystemStore } from './system-store';
 
 export interface Stores {
+  entitlement: ReturnType<typeof createEntitlementStore>;
   overlay: ReturnType<typeof createOverlayStore>;
+  paywall: ReturnType<typeof createPaywallStore>;
   settings: ReturnType<typeof createSettingsStore>;
   system: ReturnType<typeof createSystemStore>;
 }
@@ -16,7 +20,9 @@ export interface Stores {
 /** Creates the state of one app launch. */
 export function createStores(storage: StorageService, regionalSettings: RegionalSettings): Stores {
   return {
+    entitlement: createEntitlementStore(storage),
     overlay: createOverlayStore(),
+    paywall: createPaywallStore(),
     settings: createSettingsStore(storage, regionalSettings.clock),
     system: createSystemStore(regionalSettings),
   };

@@ -1,10 +1,13 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { GatedAction } from '@/domain/entitlement/gates';
 import type { LocationRefusal } from '@/domain/location/location-failure';
+import type { ZonedCoordinates } from '@/domain/location/place';
 
 export type TabParamList = {
   Today: undefined;
+  Spots: undefined;
   Settings: undefined;
 };
 
@@ -12,7 +15,12 @@ export type RootStackParamList = {
   Welcome: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   CoordinateEntry: { locationRefusal?: LocationRefusal };
+  /** `spotId` edits a spot; `coordinates` prefills a new one. */
+  SpotForm: { spotId?: string; coordinates?: ZonedCoordinates };
+  Paywall: { blockedAction?: GatedAction['type'] };
   About: undefined;
+  Terms: undefined;
+  Privacy: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

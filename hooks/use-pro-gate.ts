@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { useStore } from 'zustand';
+
+import { getProStatus, hasProAccess, type ProStatus } from '@/domain/entitlement/entitlement';
+import { isActionAllowed, type GatedAction } from '@/domain/entitlement/gates';
+
+import { useStores } from './use-stores';
+
+export function useProStatus(): ProStatus {
+  const { entitlement, system } = useStores();
+  const cache = useStore(entitlement, (state) => state.value);
+  return useStore(system, (state) => getProStatus(cache, state.now));
+}
+
+export function useIsPro(): boolean {
+  const { entitlement, system } = useStores();
+  const cache = useStore(entitlement, (state) => state.value);
+  return useStore(system, (state) => hasProAccess(cache, state.now));
+}
+
+/** Returns a function that runs `run` now if `action` is allowed, or else after a purchase. */
+export function useProGate(): (action: GatedAction, run: () => void) => void {
+  const navigation = useNavigation();
+  const { paywall } = useStores();
+  const isPro = useIsPro();
+  return (action, run) => {
+    if (isActionAllowed(action, isPro)) return run();
+    paywall.setState({ resumeAction: run });
+    navigation.navigate('Paywall', { blockedAction: action.type });
+  };
+}
