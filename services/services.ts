@@ -1,11 +1,17 @@
 import { createContext } from 'react';
 
+import type { AdsService } from './ads-service';
+import type { BillingService } from './billing-service';
+import type { ConnectivityService } from './connectivity-service';
 import type { LocationService } from './location-service';
 import type { StorageService } from './storage-service';
 import type { SystemService } from './system-service';
 
 /** Everything that the app needs from the device. An entry point passes it to `registerApp`. */
 export interface Services {
+  ads: AdsService;
+  billing: BillingService;
+  connectivity: ConnectivityService;
   location: LocationService;
   storage: StorageService;
   system: SystemService;

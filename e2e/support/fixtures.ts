@@ -1,5 +1,9 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
+import type { FakeQuery } from '@/dev/fake-options';
+import { PURCHASE_KEY } from '@/dev/FakeBilling';
+import type { Entitlement } from '@/domain/entitlement/entitlement';
+import { createEntitlementEntry } from '@/tests/support/entitlement-fixtures';
 import {
   createSettingsEntry,
   DEFAULT_PLACE,
@@ -14,6 +18,10 @@ interface OpenAppOptions {
   now?: string;
   /** Stored before the launch. Without it the app starts as on its first launch. */
   settings?: StoredSettings;
+  /** Cached before the launch, and remembered by the fake store. */
+  entitlement?: Entitlement;
+  /** States of the fakes, passed in the URL. */
+  fakes?: FakeQuery;
   storageEntries?: Record<string, string>;
   geolocation?: GeolocationState;
 }
@@ -30,11 +38,17 @@ async function seedLocalStorage(page: Page, entries: [key: string, value: string
   }, entries);
 }
 
+function createPurchaseEntries(entitlement: Entitlement, now: string): [string, string][] {
+  return [createEntitlementEntry(entitlement, now), [PURCHASE_KEY, JSON.stringify(entitlement)]];
+}
+
 async function openApp(
   page: Page,
   {
     now = DEFAULT_NOW,
     settings,
+    entitlement,
+    fakes = {},
     storageEntries = {},
     geolocation = DEFAULT_PLACE,
   }: OpenAppOptions = {},
@@ -46,8 +60,9 @@ async function openApp(
   await seedLocalStorage(page, [
     ...Object.entries(storageEntries),
     ...(settings ? [createSettingsEntry(settings)] : []),
+    ...(entitlement ? createPurchaseEntries(entitlement, now) : []),
   ]);
-  await page.goto('/');
+  await page.goto(`/?${new URLSearchParams(fakes)}`);
   await expect(page.locator('#root')).toContainText(/\S/);
 }
 

@@ -1,23 +1,33 @@
 import { render, screen } from '@testing-library/react-native';
 import { useColorScheme } from 'react-native';
 
+import { FakeConnectivity } from '@/dev/fake-connectivity';
 import { FakeLocation } from '@/dev/fake-location';
 import { FakeStorage } from '@/dev/fake-storage';
 import { FakeSystem } from '@/dev/fake-system';
+import { FakeAds } from '@/dev/FakeAds';
+import { FakeBilling } from '@/dev/FakeBilling';
+import type { Entitlement } from '@/domain/entitlement/entitlement';
 import { AppRoot } from '@/navigation/app-root';
 
 import { installAppStateMock } from './app-state';
+import { createEntitlementEntry } from './entitlement-fixtures';
 import { advanceTime } from './interactions';
 import { createSettingsEntry, type StoredSettings } from './stored-settings';
 import { DEFAULT_NOW, DEVICE_ZONE } from './test-device';
 
 export interface FakeServices {
+  ads: FakeAds;
+  billing: FakeBilling;
+  connectivity: FakeConnectivity;
   location: FakeLocation;
   storage: FakeStorage;
   system: FakeSystem;
 }
 
 interface RenderAppOptions {
+  /** Cached before the launch, and remembered by the fake store. */
+  entitlement?: Entitlement;
   /** ISO instant with an offset. */
   now?: string;
   services?: Partial<FakeServices>;
@@ -36,12 +46,16 @@ async function launchApp(services: FakeServices, now: Date) {
 
 /** Launches the whole app on fake services and fake timers, and waits for its first screen. */
 export async function renderApp({
+  entitlement,
   now = DEFAULT_NOW,
   services,
   settings,
   systemColorScheme = 'light',
 }: RenderAppOptions = {}): Promise<FakeServices> {
   const fakeServices = {
+    ads: new FakeAds(),
+    billing: new FakeBilling(),
+    connectivity: new FakeConnectivity(),
     location: new FakeLocation(),
     storage: new FakeStorage(),
     system: new FakeSystem({ timeZone: DEVICE_ZONE }),
@@ -49,6 +63,10 @@ export async function renderApp({
   };
   if (settings) {
     fakeServices.storage.entries.set(...createSettingsEntry(settings));
+  }
+  if (entitlement) {
+    fakeServices.storage.entries.set(...createEntitlementEntry(entitlement, now));
+    await fakeServices.billing.rememberPurchase(entitlement);
   }
   jest.mocked(useColorScheme).mockReturnValue(systemColorScheme);
   await launchApp(fakeServices, new Date(now));

@@ -1,0 +1,48 @@
+import type { Services } from '@/services/services';
+import type { StorageService } from '@/services/storage-service';
+import { ENTITLEMENT_KEY } from '@/stores/entitlement-store';
+
+import { createFailingStorage } from './failing-storage';
+import { FakeConnectivity } from './fake-connectivity';
+import type { FakeOptions } from './fake-options';
+import { FakeAds } from './FakeAds';
+import { FakeBilling } from './FakeBilling';
+
+function createBilling(storage: StorageService, options: FakeOptions): FakeBilling {
+  const billing = new FakeBilling(storage);
+  billing.productsOutcome = options.products;
+  billing.entitlementOutcome = options.entitlement;
+  billing.purchaseOutcome = options.purchase;
+  billing.restoreOutcome = options.restore;
+  billing.manageOutcome = options.manage;
+  billing.delaysMs.getProducts = options.productsDelayMs;
+  billing.delaysMs.getEntitlement = options.entitlementDelayMs;
+  billing.delaysMs.purchase = options.purchaseDelayMs;
+  billing.delaysMs.restore = options.restoreDelayMs;
+  return billing;
+}
+
+/** Returns `baseServices` with fake billing and ads, in the states that `options` selects. */
+export function createDevServices(baseServices: Services, options: FakeOptions): Services {
+  const { connectivity, storage } = baseServices;
+  const billing = createBilling(storage, options);
+  if (options.forgetPurchase) {
+    void billing.forgetPurchase();
+    // The app never drops a cached lifetime entitlement by itself.
+    void storage.removeEntry(ENTITLEMENT_KEY);
+  }
+
+  const ads = new FakeAds();
+  ads.outcome = options.ads;
+  ads.delayMs = options.adsDelayMs;
+
+  return {
+    ...baseServices,
+    ads,
+    billing,
+    connectivity: options.network
+      ? new FakeConnectivity(options.network === 'online')
+      : connectivity,
+    storage: createFailingStorage(storage, options),
+  };
+}
