@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { BannerAdLayout } from '@/components/ads/banner-ad-layout';
 import { DayForecastView } from '@/components/forecast/day-forecast-view';
 import { ActivePlaceSelector } from '@/components/places/active-place-selector';
 import { Screen } from '@/components/ui/screen';
@@ -20,22 +21,24 @@ export function TodayScreen(): ReactElement {
 
   return (
     <Screen hasStripe={false} headerControls={<ActivePlaceSelector />}>
-      <DayForecastView
-        place={place}
-        date={date}
-        dateControls={
-          <SegmentedControl
-            label="Day"
-            variant="header"
-            options={[
-              { value: today, label: 'Today' },
-              { value: tomorrow, label: 'Tomorrow' },
-            ]}
-            value={date}
-            onChange={(value) => setSelectedDate(value === tomorrow ? value : undefined)}
-          />
-        }
-      />
+      <BannerAdLayout>
+        <DayForecastView
+          place={place}
+          date={date}
+          dateControls={
+            <SegmentedControl
+              label="Day"
+              variant="header"
+              options={[
+                { value: today, label: 'Today' },
+                { value: tomorrow, label: 'Tomorrow' },
+              ]}
+              value={date}
+              onChange={(value) => setSelectedDate(value === tomorrow ? value : undefined)}
+            />
+          }
+        />
+      </BannerAdLayout>
     </Screen>
   );
 }

@@ -1,11 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { FakeConnectivity } from '@/dev/fake-connectivity';
 import * as forecastCache from '@/domain/forecast/forecast-cache';
 import { MS_PER_MINUTE } from '@/domain/time/instant';
 
 import {
   advanceTime,
+  enterText,
   performAction,
   pressAndroidBack,
   pressButton,
@@ -25,7 +27,11 @@ async function pressPeriodButton(index: number) {
 
 describe('Today', () => {
   test('acceptance check 1: shows the full forecast offline, with no ad space', async () => {
-    await renderApp({ settings });
+    const { ads } = await renderApp({ services: { connectivity: new FakeConnectivity(false) } });
+    await pressButton(/^Enter coordinates/);
+    await enterText('Latitude', '45.0');
+    await enterText('Longitude', '−93.0');
+    await pressButton('Save');
 
     expect(screen.getAllByTestId('period-button')).toHaveLength(4);
     expect(screen.getByLabelText('Sunrise 7:05 AM')).toBeOnTheScreen();
@@ -34,6 +40,8 @@ describe('Today', () => {
     expect(screen.getByLabelText('Moonset 5:33 AM')).toBeOnTheScreen();
     expect(screen.getByText('Waxing gibbous')).toBeOnTheScreen();
     expect(screen.getByLabelText('3 of 4 stars')).toBeOnTheScreen();
+    expect(screen.queryByTestId('banner-ad-slot')).not.toBeOnTheScreen();
+    expect(ads.callCounts).toEqual({ showBanner: 0, showAppOpen: 0 });
   });
 
   test('shows the next date and its top period on Tomorrow', async () => {
