@@ -7,6 +7,7 @@ import { Toast } from '@/components/ui/toast';
 import { ServicesContext, type Services } from '@/services/services';
 import { createStores, StoresContext } from '@/stores/stores';
 
+import { BackgroundTasks } from './background-tasks';
 import { ErrorBoundary } from './error-boundary';
 import { LaunchGate } from './launch-gate';
 import { RootNavigator } from './root-navigator';
@@ -23,6 +24,7 @@ export function AppRoot({ services }: { services: Services }): ReactElement {
         <ServicesContext value={services}>
           <StoresContext value={stores}>
             <LaunchGate>
+              <BackgroundTasks />
               <ThemeProvider>
                 <ErrorBoundary>
                   <Portal.Host>

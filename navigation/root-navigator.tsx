@@ -8,6 +8,9 @@ import { useSetting } from '@/hooks/use-settings';
 import { useTheme } from '@/hooks/use-theme';
 import { AboutScreen } from '@/screens/about-screen';
 import { CoordinateEntryScreen } from '@/screens/coordinate-entry-screen';
+import { PaywallScreen } from '@/screens/paywall-screen';
+import { PrivacyScreen } from '@/screens/privacy-screen';
+import { TermsScreen } from '@/screens/terms-screen';
 import { WelcomeScreen } from '@/screens/welcome-screen';
 import type { RootStackParamList } from '@/types/navigation';
 
@@ -36,7 +39,14 @@ export function RootNavigator(): ReactElement {
             // A new key closes the screen together with the welcome screen below it.
             navigationKey={hasActivePlace ? 'tabs' : 'welcome'}
           />
+          <Stack.Screen
+            name="Paywall"
+            component={PaywallScreen}
+            options={{ animation: 'slide_from_bottom' }}
+          />
           <Stack.Screen name="About" component={AboutScreen} />
+          <Stack.Screen name="Terms" component={TermsScreen} />
+          <Stack.Screen name="Privacy" component={PrivacyScreen} />
         </Stack.Navigator>
       </NavigationContainer>
     </View>

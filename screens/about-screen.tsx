@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { Article, type ArticleSection } from '@/components/ui/article';
-import { Screen } from '@/components/ui/screen';
-import { ScrollContent } from '@/components/ui/scroll-content';
+import { SettingsRow } from '@/components/settings/settings-row';
+import { ArticleScreen, type ArticleSection } from '@/components/ui/article-screen';
+import { RowGroup } from '@/components/ui/row-group';
 import type { RootScreenProps } from '@/types/navigation';
 
 const SECTIONS: ArticleSection[] = [
@@ -43,10 +43,19 @@ const SECTIONS: ArticleSection[] = [
 
 export function AboutScreen({ navigation }: RootScreenProps<'About'>): ReactElement {
   return (
-    <Screen title="About Moonwake" onBack={navigation.goBack}>
-      <ScrollContent>
-        <Article sections={SECTIONS} />
-      </ScrollContent>
-    </Screen>
+    <ArticleScreen title="About Moonwake" sections={SECTIONS}>
+      <RowGroup>
+        <SettingsRow
+          icon="document-text-outline"
+          title="Terms of use"
+          onPress={() => navigation.navigate('Terms')}
+        />
+        <SettingsRow
+          icon="lock-closed-outline"
+          title="Privacy"
+          onPress={() => navigation.navigate('Privacy')}
+        />
+      </RowGroup>
+    </ArticleScreen>
   );
 }

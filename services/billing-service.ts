@@ -1,5 +1,8 @@
 import type { Entitlement } from '@/domain/entitlement/entitlement';
 
+/** After this time the app stops waiting for the store. A later success still counts. */
+export const BILLING_TIMEOUT_MS = 15_000;
+
 export interface Product {
   id: string;
   title: string;

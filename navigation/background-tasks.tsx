@@ -1,0 +1,9 @@
+import { useAppOpenAd } from '@/hooks/use-app-open-ad';
+import { useEntitlementRefresh } from '@/hooks/use-entitlement-refresh';
+
+/** Work that starts once per launch, after stored data has loaded. It renders nothing. */
+export function BackgroundTasks(): null {
+  useEntitlementRefresh();
+  useAppOpenAd();
+  return null;
+}

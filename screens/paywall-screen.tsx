@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { LakeIllustration } from '@/components/artwork/lake-illustration';
+import { BenefitList } from '@/components/paywall/benefit-list';
+import { PurchasePanel } from '@/components/paywall/purchase-panel';
+import { SubscriptionTerms } from '@/components/paywall/subscription-terms';
+import { AccentStripe } from '@/components/ui/accent-stripe';
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { FREE_SPOT_LIMIT } from '@/domain/entitlement/gates';
+import { usePaywallCompletion } from '@/hooks/use-paywall-completion';
+import { spacing } from '@/styles/tokens';
+import type { RootScreenProps } from '@/types/navigation';
+
+const MIN_ILLUSTRATION_HEIGHT = 72;
+
+export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>): ReactElement {
+  const insets = useSafeAreaInsets();
+  usePaywallCompletion();
+  return (
+    <View style={styles.screen}>
+      <View style={[styles.illustration, { flexBasis: insets.top + MIN_ILLUSTRATION_HEIGHT }]}>
+        <LakeIllustration style={StyleSheet.absoluteFill} />
+        <View style={[styles.closeButton, { top: Math.max(insets.top, spacing.sm) }]}>
+          <IconButton icon="close" label="Close" variant="header" onPress={navigation.goBack} />
+        </View>
+      </View>
+      <AccentStripe />
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={styles.scroll}
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}
+      >
+        <View>
+          <Text role="heading" variant="headline" color="primary">
+            Moonwake Pro
+          </Text>
+          <Text color="textMuted">
+            {route.params.blockedAction === 'addSpots'
+              ? `The free plan saves ${FREE_SPOT_LIMIT} spots. Pro keeps them all.`
+              : 'Plan the whole season, not just tomorrow.'}
+          </Text>
+        </View>
+        <BenefitList />
+        <PurchasePanel />
+        <SubscriptionTerms />
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  illustration: { flexGrow: 1 },
+  closeButton: { position: 'absolute', right: spacing.lg },
+  scroll: { flexGrow: 0 },
+  content: { gap: spacing.md, padding: spacing.xl },
+});
