@@ -10,6 +10,7 @@ import { AboutScreen } from '@/screens/about-screen';
 import { CoordinateEntryScreen } from '@/screens/coordinate-entry-screen';
 import { PaywallScreen } from '@/screens/paywall-screen';
 import { PrivacyScreen } from '@/screens/privacy-screen';
+import { SpotFormScreen } from '@/screens/spot-form-screen';
 import { TermsScreen } from '@/screens/terms-screen';
 import { WelcomeScreen } from '@/screens/welcome-screen';
 import type { RootStackParamList } from '@/types/navigation';
@@ -39,6 +40,7 @@ export function RootNavigator(): ReactElement {
             // A new key closes the screen together with the welcome screen below it.
             navigationKey={hasActivePlace ? 'tabs' : 'welcome'}
           />
+          <Stack.Screen name="SpotForm" component={SpotFormScreen} />
           <Stack.Screen
             name="Paywall"
             component={PaywallScreen}

@@ -37,7 +37,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
           <Text role="heading" variant="headline" color="primary">
             Moonwake Pro
           </Text>
-          <Text color="textMuted">
+          <Text variant="bodySmall" color="textMuted">
             {route.params.blockedAction === 'addSpots'
               ? `The free plan saves ${FREE_SPOT_LIMIT} spots. Pro keeps them all.`
               : 'Plan the whole season, not just tomorrow.'}

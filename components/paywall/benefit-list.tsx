@@ -6,9 +6,9 @@ import { Text } from '@/components/ui/text';
 import { spacing } from '@/styles/tokens';
 
 const BENEFITS: { icon: IconName; text: string }[] = [
-  { icon: 'calendar', text: 'Any date, with a rating for every day' },
-  { icon: 'trophy', text: 'The best days of your season, ranked' },
-  { icon: 'location', text: 'Unlimited hunting and fishing spots' },
+  { icon: 'calendar', text: 'Any date, and every day rated' },
+  { icon: 'trophy', text: "Your season's best days, ranked" },
+  { icon: 'location', text: 'Unlimited saved spots' },
   { icon: 'eye-off', text: 'No ads' },
 ];
 

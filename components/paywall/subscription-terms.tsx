@@ -15,7 +15,7 @@ export function SubscriptionTerms(): ReactElement {
   return (
     <View style={styles.container}>
       <Text variant="caption" color="textMuted" align="center">
-        {`Renews automatically at this price until you cancel in your store account, at least 24 hours before renewal. Today, tomorrow and ${FREE_SPOT_LIMIT} spots stay free. Restore also finds lifetime Pro.`}
+        {`Renews automatically until you cancel in your store account. Today, tomorrow and ${FREE_SPOT_LIMIT} spots stay free. Restore finds lifetime Pro.`}
       </Text>
       <View style={styles.links}>
         {LINKED_SCREENS.map((name) => (
