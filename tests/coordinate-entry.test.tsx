@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { enterText, performAction, pressButton, pressByRole } from './support/interactions';
 import { renderApp } from './support/render-app';
@@ -80,6 +81,9 @@ describe('coordinate fields', () => {
     ['46 61', 'Minutes must be under 60'],
     ['45 W', 'That is a longitude. Latitude uses N or S'],
     ['-45 N', 'The sign and the letter disagree. Keep only one'],
+    ['45. 50', 'Remove the space next to the decimal point'],
+    ['46 13 040', 'Too many digits for minutes or seconds. Is a decimal point missing?'],
+    ['46d13m24S', 'The S could mean seconds or south. Use " for seconds'],
     ['45x', 'Remove the extra text. Use numbers and N or S'],
   ])('rejects %j without a blur', async (text, message) => {
     await enterCoordinates(text, '-93');
@@ -110,6 +114,24 @@ describe('zone suggestion', () => {
 
     expect(getButton('Time zone, Denver, UTC−7')).toBeOnTheScreen();
     expect(screen.queryByRole('alert')).toBeNull();
+  });
+});
+
+describe('hemisphere notice', () => {
+  it('renders outside the scrolling content', async () => {
+    await enterCoordinates('45', '93');
+
+    expect(screen.getByText('Missing a minus sign?')).toBeOnTheScreen();
+    for (const scrollView of screen.UNSAFE_getAllByType(ScrollView)) {
+      expect(within(scrollView).queryByText('Missing a minus sign?')).toBeNull();
+    }
+  });
+
+  it('leads to the zone suggestion for a corrected position in another zone', async () => {
+    await enterCoordinates('39.7', '105');
+    await pressButton('Use 39.7° N, 105° W');
+
+    expect(getButton('Use Denver time')).toBeOnTheScreen();
   });
 
   it('corrects a missing minus sign with one press', async () => {

@@ -14,7 +14,7 @@ import { ZoneSuggestionNotice } from './zone-suggestion-notice';
 export function CoordinateEditor(): ReactElement {
   const { control, setValue } = useFormContext<CoordinateFormValues>();
   const zone = useWatch({ control, name: 'timeZone' });
-  const { coordinates, setCoordinates } = useCoordinateFields();
+  const { coordinates } = useCoordinateFields();
   const longitudeRef = useRef<TextInput>(null);
 
   function changeZone(nextZone: string): void {
@@ -29,12 +29,7 @@ export function CoordinateEditor(): ReactElement {
       </View>
       <ZoneField label="Time zone" zone={zone} onChange={changeZone} />
       {coordinates && (
-        <ZoneSuggestionNotice
-          coordinates={coordinates}
-          zone={zone}
-          onChangeZone={changeZone}
-          onChangeCoordinates={setCoordinates}
-        />
+        <ZoneSuggestionNotice coordinates={coordinates} zone={zone} onChangeZone={changeZone} />
       )}
     </View>
   );

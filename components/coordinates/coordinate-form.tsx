@@ -13,6 +13,7 @@ import { useRegionalSettings } from '@/hooks/use-system';
 
 import { CoordinateEditor } from './coordinate-editor';
 import { CoordinateFormatHint } from './coordinate-format-hint';
+import { HemisphereNotice } from './hemisphere-notice';
 import { useCoordinateFields } from './use-coordinate-fields';
 
 interface CoordinateFormProps {
@@ -42,7 +43,14 @@ export function CoordinateForm({
 
   return (
     <FormProvider {...form}>
-      <FormLayout footer={<SaveButton onPress={form.handleSubmit((value) => onSubmit(value))} />}>
+      <FormLayout
+        footer={
+          <>
+            <HemisphereNotice />
+            <SaveButton onPress={form.handleSubmit((value) => onSubmit(value))} />
+          </>
+        }
+      >
         {header}
         <CoordinateEditor />
         <CoordinateFormatHint />

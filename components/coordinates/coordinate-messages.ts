@@ -25,6 +25,12 @@ export function getCoordinateErrorMessage(errorCode: CoordinateErrorCode, axis: 
       return `Write it like ${isLatitude ? '46.24 or 46 14.400' : '93.65 or 93 39.000'}`;
     case 'ambiguous':
       return 'This can be read two ways. Put one value in each field';
+    case 'ambiguousLetterS':
+      return 'The S could mean seconds or south. Use " for seconds';
+    case 'spacedDecimalPoint':
+      return 'Remove the space next to the decimal point';
+    case 'missingDecimalPoint':
+      return 'Too many digits for minutes or seconds. Is a decimal point missing?';
     case 'unsupportedLink':
       return 'This link has no coordinates. Copy the numbers instead';
     case 'latitudeOutOfRange':

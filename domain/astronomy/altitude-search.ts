@@ -33,7 +33,7 @@ export function scanAltitude(
   stepMinutes: number,
 ): AltitudeProfile {
   const stepMs = stepMinutes * MS_PER_MINUTE;
-  // A sample needs a neighbor on each side to be an extremum, so the scan overshoots both ends.
+  // A sample needs a neighbor on each side to be an extremum, so the scan exceeds `interval`.
   const firstMs = Math.floor(interval.start / stepMs) * stepMs - stepMs;
   const lastMs = Math.ceil(interval.end / stepMs) * stepMs + stepMs;
 
@@ -63,8 +63,8 @@ export function scanAltitude(
 }
 
 /**
- * Finds every crossing of `thresholdDegrees`. A monotonic segment holds at most one, so a body
- * that grazes the threshold between two samples of the scan is still found.
+ * Finds every crossing of `thresholdDegrees`. A monotonic segment contains at most one, so two
+ * crossings between consecutive samples of the scan are both found.
  */
 export function findCrossings(profile: AltitudeProfile, thresholdDegrees: number): Crossings {
   const crossings: Crossings = { ascending: [], descending: [], intervalsAbove: [] };
@@ -96,7 +96,7 @@ export function findCrossings(profile: AltitudeProfile, thresholdDegrees: number
   return crossings;
 }
 
-/** Climbs from `sample` in 1-minute steps to a maximum (`sign` 1) or a minimum (`sign` -1). */
+/** Searches from `sample` in 1-minute steps for a maximum (`sign` 1) or minimum (`sign` -1). */
 function refineExtremum(
   computeAltitude: AltitudeFunction,
   sample: AltitudeSample,

@@ -35,7 +35,7 @@ const SUN_LIGHT_TIME_DAYS = 1 / C_AUDAY;
 export function createEphemeris(interval: EpochInterval): Ephemeris {
   const startTime = toAstroTime(interval.start);
   const stepMs = (interval.end - interval.start) / 3;
-  // Precession and nutation move the equator by under an arcsecond a day, so one rotation serves.
+  // Precession and nutation are under an arcsecond a day, so one rotation matrix is sufficient.
   const rotation = Rotation_EQJ_EQD(startTime);
 
   function fitTrajectory(computePosition: (time: AstroTime) => Vector): Trajectory {

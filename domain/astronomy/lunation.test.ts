@@ -2,7 +2,7 @@ import { Body, Ecliptic, EclipticGeoMoon, GeoVector } from 'astronomy-engine';
 
 import { findLunation } from '@/domain/astronomy/lunation';
 
-/** The moon gains this much on the sun in about 30 seconds. */
+/** The moon's elongation increases by this much in about 30 seconds. */
 const TOLERANCE_DEGREES = 0.0042;
 
 function computePhaseError(epochMs: number, expectedDegrees: number) {

@@ -22,7 +22,7 @@ export interface SkyEvents {
 }
 
 const MOON_STEP_MINUTES = 10;
-/** The sun's extrema only bracket its crossings, so a coarser scan loses nothing. */
+/** The sun's extrema only bracket its crossings, so a larger step does not reduce accuracy. */
 const SUN_STEP_MINUTES = 30;
 
 /** Returns every event in `interval` at `lat` and `lon` degrees, and possibly some just outside. */

@@ -22,6 +22,12 @@ export type CoordinateFields = Record<Axis, CoordinateField>;
 
 const LEADING_SIGN = /^\s*[-+−–]/;
 
+/**
+ * One character for each way in which text can be incomplete: a digit completes "-" or "45.5,",
+ * a hemisphere letter completes "45.5N 93", and a parenthesis completes "(45.5, -93".
+ */
+const COMPLETION_SUFFIXES = ['0', 'W', ')'];
+
 function createField(value: number, axis: Axis): CoordinateField {
   const roundedValue = roundCoordinate(value);
   return { text: String(Math.abs(roundedValue)), hemisphere: getHemisphere(roundedValue, axis) };
@@ -41,7 +47,7 @@ function parseField(field: CoordinateField, axis: Axis): CoordinateResult<number
     const sign = getHemisphereSign(getFieldHemisphere(field, axis));
     return { ok: true, value: roundCoordinate(sign * Math.abs(result.value)) };
   }
-  // For a faulty pair, the pair's error names the cause more precisely.
+  // For an invalid pair, the pair's error names the cause more precisely.
   const pair = parseCoordinatePair(field.text);
   return !pair.ok && pair.errorCode !== 'notPair' ? pair : result;
 }
@@ -76,7 +82,7 @@ export function getFieldCoordinates(fields: CoordinateFields): Coordinates | nul
 
 /** Whether `text` is empty or one more character would make it valid, as for "-" or "45.5,". */
 export function isIncompleteText(text: string, axis: Axis): boolean {
-  return ['0', 'W', ')'].some(
+  return COMPLETION_SUFFIXES.some(
     (suffix) => parseCoordinate(text + suffix, axis).ok || parseCoordinatePair(text + suffix).ok,
   );
 }

@@ -59,6 +59,11 @@ export function interpretAngle(tokens: Token[]): CoordinateResult<Angle> {
 export function convertToDegrees(angle: Angle, axis: Axis): CoordinateResult<number> {
   if (angle.axis !== null && angle.axis !== axis) return createFailure('wrongAxis');
 
+  // A third digit in minutes or seconds is part of a fraction: "46 13 040" for "46 13.040".
+  if (angle.components.slice(1).some(({ integerDigitCount }) => integerDigitCount > 2)) {
+    return createFailure('missingDecimalPoint');
+  }
+
   const [degrees = 0, minutes = 0, seconds = 0] = angle.components.map(({ value }) => value);
   if (minutes >= 60) return createFailure('minutesOutOfRange');
   if (seconds >= 60) return createFailure('secondsOutOfRange');

@@ -5,6 +5,8 @@ import { normalizeText } from './normalize-text';
 export interface NumberToken {
   type: 'number';
   value: number;
+  /** Includes leading zeros. */
+  integerDigitCount: number;
   hasFraction: boolean;
   /** The unit symbol after the number, if any. */
   unit: string | undefined;
@@ -27,6 +29,7 @@ function createNumberToken([, digits = '', unit]: RegExpExecArray): NumberToken 
   return {
     type: 'number',
     value: Number(digits.replace(',', '.')),
+    integerDigitCount: digits.replace(/[.,].*/, '').length,
     hasFraction: /[.,]\d/.test(digits),
     unit,
   };
@@ -65,6 +68,9 @@ const AMBIGUOUS_PATTERNS = [
   /[\d°'"]\s+-\s/,
 ];
 
+/** "45. 50" and "45 .5": either one decimal number or degrees and minutes. */
+const SPACED_DECIMAL_POINT = /\d\.\s+\d|[\d°'"]\s+\.\s*\d/;
+
 function readToken(text: string): { token: Token | null; length: number } | null {
   for (const { pattern, createToken } of TOKEN_RULES) {
     const match = pattern.exec(text);
@@ -80,6 +86,7 @@ export function tokenizeText(text: string): CoordinateResult<Token[]> {
   if (AMBIGUOUS_PATTERNS.some((pattern) => pattern.test(normalized.value))) {
     return createFailure('ambiguous');
   }
+  if (SPACED_DECIMAL_POINT.test(normalized.value)) return createFailure('spacedDecimalPoint');
 
   const tokens: Token[] = [];
   let remainingText = normalized.value;

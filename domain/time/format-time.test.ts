@@ -16,9 +16,9 @@ describe('formatTime', () => {
 });
 
 describe('formatTimeRange', () => {
-  it('joins both ends with an en dash', () => {
+  it('joins both ends with a no-break space and an en dash', () => {
     const interval = { start: '2027-11-12T21:03:00.000Z', end: '2027-11-12T22:03:00.000Z' };
-    expect(formatTimeRange(interval, { zone, clock: '24h' })).toBe('15:03 – 16:03');
+    expect(formatTimeRange(interval, { zone, clock: '24h' })).toBe('15:03\u00A0– 16:03');
   });
 });
 

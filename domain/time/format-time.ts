@@ -18,7 +18,8 @@ export function formatTimeRange(
   interval: { start: Instant; end: Instant },
   display: TimeDisplay,
 ): string {
-  return `${formatTime(interval.start, display)} – ${formatTime(interval.end, display)}`;
+  // The no-break space keeps the dash from starting a line.
+  return `${formatTime(interval.start, display)}\u00A0– ${formatTime(interval.end, display)}`;
 }
 
 /** Returns "42 min", "2 h 5 min" or "2 h" for non-negative `minutes`, rounded to an integer. */

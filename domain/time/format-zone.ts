@@ -39,6 +39,11 @@ export function formatZoneCity(zone: string): string {
   return CITY_OVERRIDES[zone] ?? zone.slice(zone.lastIndexOf('/') + 1).replace(/_/g, ' ');
 }
 
+/** Returns the ids that `CITY_OVERRIDES` maps to `city`, such as Europe/Kiev for "Kyiv". */
+export function getZoneAliases(city: string): string[] {
+  return Object.keys(CITY_OVERRIDES).filter((zone) => CITY_OVERRIDES[zone] === city);
+}
+
 /** Returns "UTC−6", "UTC+5:30" or "UTC". */
 export function formatUtcOffset(instant: Instant, zone: string): string {
   return formatOffsetMinutes(getUtcOffsetMinutes(instant, zone));

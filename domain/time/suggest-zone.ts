@@ -8,8 +8,6 @@ export interface ZoneSuggestion {
   zone: string;
   /** True on the open sea, where `zone` is a fixed nautical offset with no city. */
   isAtSea: boolean;
-  /** The coordinates with a sign reversed, if that puts them on land in the chosen zone's time. */
-  mirroredCoordinates: Coordinates | null;
 }
 
 const QUARTER_MS = 91 * MS_PER_DAY;
@@ -19,34 +17,25 @@ export function findZoneAt({ lat, lon }: Coordinates): string {
   return lookUpZone(lat, lon);
 }
 
-function isNauticalZone(zone: string): boolean {
+export function isNauticalZone(zone: string): boolean {
   return zone.startsWith('Etc/');
 }
 
-/** Compares offsets in each season, since Phoenix and Denver agree in winter only. */
-function compareOffsets(firstZone: string, secondZone: string, now: Instant): boolean[] {
+/**
+ * Returns the absolute difference in UTC offset, in minutes, for each quarter of the year after
+ * `now`. One sample is not enough: Phoenix and Denver have the same offset in winter only.
+ */
+export function getOffsetDifferences(
+  firstZone: string,
+  secondZone: string,
+  now: Instant,
+): number[] {
   return [0, 1, 2, 3].map((quarterIndex) => {
     const instant = toEpochMs(now) + quarterIndex * QUARTER_MS;
-    return getUtcOffsetMinutes(instant, firstZone) === getUtcOffsetMinutes(instant, secondZone);
+    return Math.abs(
+      getUtcOffsetMinutes(instant, firstZone) - getUtcOffsetMinutes(instant, secondZone),
+    );
   });
-}
-
-function findMirroredCoordinates(
-  { lat, lon, timeZone }: ZonedCoordinates,
-  now: Instant,
-): Coordinates | null {
-  // Only positive values can lack a minus sign.
-  const candidates = [
-    ...(lon > 0 ? [{ lat, lon: -lon }] : []),
-    ...(lat > 0 ? [{ lat: -lat, lon }] : []),
-    ...(lat > 0 && lon > 0 ? [{ lat: -lat, lon: -lon }] : []),
-  ];
-  const match = candidates.find((candidate) => {
-    const zone = findZoneAt(candidate);
-    if (isNauticalZone(zone) || !isKnownZone(zone)) return false;
-    return compareOffsets(zone, timeZone, now).every(Boolean);
-  });
-  return match ?? null;
 }
 
 /**
@@ -58,13 +47,11 @@ export function suggestZone(place: ZonedCoordinates, now: Instant): ZoneSuggesti
   if (zone === place.timeZone || !isKnownZone(zone)) return null;
 
   const isAtSea = isNauticalZone(zone);
-  if (!isKnownZone(place.timeZone)) return { zone, isAtSea, mirroredCoordinates: null };
+  if (!isKnownZone(place.timeZone)) return { zone, isAtSea };
 
-  const offsetMatches = compareOffsets(zone, place.timeZone, now);
-  if (offsetMatches.every(Boolean)) return null;
-
-  const mirroredCoordinates = findMirroredCoordinates(place, now);
-  // A boat offshore keeps the coast's clock, including its daylight saving time.
-  if (isAtSea && !mirroredCoordinates && offsetMatches.some(Boolean)) return null;
-  return { zone, isAtSea, mirroredCoordinates };
+  const differences = getOffsetDifferences(zone, place.timeZone, now);
+  if (differences.every((difference) => difference === 0)) return null;
+  // Nautical zones have no daylight saving time, so a match in any quarter is sufficient.
+  if (isAtSea && differences.includes(0)) return null;
+  return { zone, isAtSea };
 }
