@@ -6,6 +6,7 @@ export class FakeSystem implements SystemService {
   colorScheme: 'light' | 'dark' | null = null;
   openAppSettingsCount = 0;
   selectionHapticCount = 0;
+  private uuidCount = 0;
 
   constructor(overrides: Partial<RegionalSettings> = {}) {
     this.regionalSettings = {
@@ -30,5 +31,10 @@ export class FakeSystem implements SystemService {
 
   playSelectionHaptic(): void {
     this.selectionHapticCount += 1;
+  }
+
+  createUuid(): string {
+    this.uuidCount += 1;
+    return `00000000-0000-4000-8000-${String(this.uuidCount).padStart(12, '0')}`;
   }
 }

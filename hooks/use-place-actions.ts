@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { LocationRefusal } from '@/domain/location/location-failure';
-import type { Place } from '@/domain/location/place';
+import type { Place, ZonedCoordinates } from '@/domain/location/place';
 
 import { useCurrentLocation, type CurrentLocation } from './use-current-location';
 import { useUpdateSettings } from './use-settings';
@@ -11,6 +11,8 @@ export interface PlaceActions {
   locate(): void;
   selectPlace(place: Place): void;
   openCoordinateEntry(): void;
+  /** Opens the form of a new spot at `coordinates`. */
+  openSpotForm(coordinates: ZonedCoordinates): void;
   /** Ends the selection with no change. */
   dismiss(): void;
 }
@@ -45,6 +47,11 @@ export function usePlaceActions(onDismiss?: () => void): PlaceActions {
     openCoordinateEntry() {
       currentLocation.cancel();
       navigateToCoordinateEntry();
+    },
+    openSpotForm({ lat, lon, timeZone }) {
+      currentLocation.cancel();
+      onDismiss?.();
+      navigation.navigate('SpotForm', { coordinates: { lat, lon, timeZone } });
     },
     dismiss() {
       currentLocation.cancel();

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { SettingsScreen } from '@/screens/settings-screen';
+import { SpotsScreen } from '@/screens/spots-screen';
 import { TodayScreen } from '@/screens/today-screen';
 import type { TabParamList } from '@/types/navigation';
 
@@ -16,6 +17,7 @@ export function TabNavigator(): ReactElement {
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="Today" component={TodayScreen} />
+      <Tabs.Screen name="Spots" component={SpotsScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );

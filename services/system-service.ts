@@ -17,4 +17,6 @@ export interface SystemService {
   setColorScheme(colorScheme: 'light' | 'dark' | null): void;
   /** Plays the selection haptic. Never throws or rejects. */
   playSelectionHaptic(): void;
+  /** Returns a random version 4 UUID. */
+  createUuid(): string;
 }

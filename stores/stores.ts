@@ -7,6 +7,7 @@ import { createEntitlementStore } from './entitlement-store';
 import { createOverlayStore } from './overlay-store';
 import { createPaywallStore } from './paywall-store';
 import { createSettingsStore } from './settings-store';
+import { createSpotStore } from './spot-store';
 import { createSystemStore } from './system-store';
 
 export interface Stores {
@@ -14,6 +15,7 @@ export interface Stores {
   overlay: ReturnType<typeof createOverlayStore>;
   paywall: ReturnType<typeof createPaywallStore>;
   settings: ReturnType<typeof createSettingsStore>;
+  spots: ReturnType<typeof createSpotStore>;
   system: ReturnType<typeof createSystemStore>;
 }
 
@@ -24,6 +26,7 @@ export function createStores(storage: StorageService, regionalSettings: Regional
     overlay: createOverlayStore(),
     paywall: createPaywallStore(),
     settings: createSettingsStore(storage, regionalSettings.clock),
+    spots: createSpotStore(storage),
     system: createSystemStore(regionalSettings),
   };
 }

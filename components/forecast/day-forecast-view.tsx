@@ -5,7 +5,7 @@ import { Treeline } from '@/components/artwork/treeline';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { StorageNotice } from '@/components/ui/storage-notice';
 import { getDayForecast } from '@/domain/forecast/forecast-cache';
-import type { Place } from '@/domain/location/place';
+import type { ResolvedPlace } from '@/domain/location/resolve-place';
 import type { CalendarDate } from '@/domain/time/types';
 import { useModal } from '@/hooks/use-modal';
 import { createThemedStyles } from '@/hooks/use-theme';
@@ -25,7 +25,7 @@ const CARD_OVERLAP = spacing.lg;
 const OVERSCROLL_HEIGHT = 1000;
 
 interface DayForecastViewProps {
-  place: Place;
+  place: ResolvedPlace;
   date: CalendarDate;
   /** Controls that change `date`, drawn on the header color. */
   dateControls: ReactNode;

@@ -5,7 +5,7 @@ import { formatPlaceName } from '@/components/places/place-text';
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { DetailCard } from '@/components/ui/detail-card';
 import type { DayForecast, Period } from '@/domain/forecast/types';
-import type { Place } from '@/domain/location/place';
+import type { ResolvedPlace } from '@/domain/location/resolve-place';
 import { formatUtcOffset, formatZoneCity } from '@/domain/time/format-zone';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import type { ModalState } from '@/hooks/use-modal';
@@ -18,7 +18,7 @@ import { PeriodWindow } from './period-window';
 
 /** A snapshot, so that an open sheet stays consistent when the date changes behind it. */
 export interface PeriodSelection {
-  place: Place;
+  place: ResolvedPlace;
   forecast: DayForecast;
   period: Period;
 }

@@ -7,7 +7,7 @@ import { Divider } from '@/components/ui/divider';
 import { ICON_BADGE_SIZE, IconBadge } from '@/components/ui/icon-badge';
 import { Text } from '@/components/ui/text';
 import type { DayForecast } from '@/domain/forecast/types';
-import type { Place } from '@/domain/location/place';
+import type { ResolvedPlace } from '@/domain/location/resolve-place';
 import type { TimeDisplay } from '@/domain/time/types';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { createThemedStyles } from '@/hooks/use-theme';
@@ -20,7 +20,7 @@ import { DISCLAIMER } from './rating-text';
 
 interface RatingExplanationSheetProps {
   isOpen: boolean;
-  place: Place;
+  place: ResolvedPlace;
   forecast: DayForecast;
   display: TimeDisplay;
   onClose(): void;

@@ -4,15 +4,15 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import type { Place } from '@/domain/location/place';
+import type { ResolvedPlace } from '@/domain/location/resolve-place';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { MIN_TOUCH_TARGET, radii, spacing } from '@/styles/tokens';
 
 import { FixAge } from './fix-age';
-import { formatPlaceName } from './place-text';
+import { formatPlaceName, getPlaceIcon } from './place-text';
 
 interface PlaceChipProps {
-  place: Place;
+  place: ResolvedPlace;
   onPress(): void;
 }
 
@@ -22,7 +22,7 @@ export function PlaceChip({ place, onPress }: PlaceChipProps): ReactElement {
   const name = formatPlaceName(place);
   return (
     <Touchable label={`Change place, ${name}`} onPress={onPress} style={styles.chip}>
-      <Icon name={place.type === 'current' ? 'navigate' : 'location'} color="ratingStarOnHeader" />
+      <Icon name={getPlaceIcon(place)} color="ratingStarOnHeader" />
       <View style={styles.text}>
         <Text variant="bodyStrong" color="onHeader" numberOfLines={1} maxFontSizeMultiplier={1.5}>
           {name}

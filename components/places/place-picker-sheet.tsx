@@ -1,18 +1,11 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
 
 import { BottomSheet } from '@/components/ui/bottom-sheet';
-import { Divider } from '@/components/ui/divider';
-import { Icon } from '@/components/ui/icon';
-import { IconBadge } from '@/components/ui/icon-badge';
-import { ListRow } from '@/components/ui/list-row';
-import { formatCoordinates } from '@/domain/coordinates/format-coordinates';
 import type { Place } from '@/domain/location/place';
-import { useLastFixLabel } from '@/hooks/use-last-fix-label';
-import { usePlaceActions, type PlaceActions } from '@/hooks/use-place-actions';
-import { useTheme } from '@/hooks/use-theme';
+import { usePlaceActions } from '@/hooks/use-place-actions';
+import { useSpotSummary } from '@/hooks/use-spots';
 
-import { FixFailureNotice } from './fix-failure-notice';
+import { PlaceOptions } from './place-options';
 
 interface PlacePickerSheetProps {
   isOpen: boolean;
@@ -26,61 +19,16 @@ export function PlacePickerSheet({
   onClose,
 }: PlacePickerSheetProps): ReactElement {
   const actions = usePlaceActions(onClose);
+  const { isListLong } = useSpotSummary();
   return (
     <BottomSheet
       isOpen={isOpen}
       title="Choose a place"
       subtitle="Times are worked out on this phone"
+      layout={isListLong ? 'fullHeightList' : 'list'}
       onClose={actions.dismiss}
     >
-      <PlaceSources selectedPlace={selectedPlace} actions={actions} />
+      <PlaceOptions selectedPlace={selectedPlace} actions={actions} />
     </BottomSheet>
-  );
-}
-
-interface PlaceSourcesProps {
-  selectedPlace: Place;
-  actions: PlaceActions;
-}
-
-function PlaceSources({ selectedPlace, actions }: PlaceSourcesProps): ReactElement {
-  const { colors } = useTheme();
-  const lastFixLabel = useLastFixLabel() ?? 'One GPS fix, no signal needed';
-  const isLocating = actions.locationStatus === 'locating';
-  const isManual = selectedPlace.type === 'manual';
-  const selectionMark = selectedPlace.type === 'current' && (
-    <Icon name="checkmark-circle" size={24} />
-  );
-  return (
-    <View>
-      {actions.locationStatus === 'unavailable' && (
-        <FixFailureNotice onSelect={actions.selectPlace} />
-      )}
-      <ListRow
-        title="Use current location"
-        subtitle={isLocating ? 'Finding you…' : lastFixLabel}
-        leading={<IconBadge icon="navigate" />}
-        trailing={
-          isLocating ? <ActivityIndicator aria-hidden color={colors.primary} /> : selectionMark
-        }
-        aria-busy={isLocating}
-        disabled={isLocating}
-        onPress={actions.locate}
-      />
-      <Divider />
-      <ListRow
-        title="Enter coordinates"
-        subtitle={isManual ? formatCoordinates(selectedPlace) : 'Type or paste from your GPS'}
-        leading={<IconBadge icon="keypad" />}
-        trailing={
-          isManual ? (
-            <Icon name="checkmark-circle" size={24} />
-          ) : (
-            <Icon name="chevron-forward" color="text" />
-          )
-        }
-        onPress={actions.openCoordinateEntry}
-      />
-    </View>
   );
 }

@@ -1,6 +1,7 @@
 import zoneIds from '@vvo/tzdb/time-zones-names.json';
 
-import { formatZoneCity } from '@/domain/time/format-zone';
+import { createSearchKey } from '@/domain/search-key';
+import { formatZoneCity, getZoneAliases } from '@/domain/time/format-zone';
 
 export interface ZoneOption {
   zone: string;
@@ -13,6 +14,7 @@ interface IndexEntry {
   option: ZoneOption;
   cityKey: string;
   commonNameKey: string;
+  aliasKeys: string[];
   searchKey: string;
 }
 
@@ -34,7 +36,7 @@ const COMMON_NAMES: Record<string, { name: string; abbreviations: string }> = {
   'America/St_Johns': { name: 'Newfoundland Time', abbreviations: 'NST NDT' },
   'Europe/London': { name: 'United Kingdom Time', abbreviations: 'UK GMT BST' },
   'Europe/Berlin': { name: 'Central European Time', abbreviations: 'CET CEST' },
-  'Asia/Kolkata': { name: 'India Time', abbreviations: 'IST Calcutta' },
+  'Asia/Kolkata': { name: 'India Time', abbreviations: 'IST' },
   'Australia/Sydney': { name: 'Australian Eastern Time', abbreviations: 'AEST AEDT' },
   'Pacific/Auckland': { name: 'New Zealand Time', abbreviations: 'NZST NZDT' },
   UTC: { name: 'Coordinated Universal Time', abbreviations: 'GMT Zulu' },
@@ -43,25 +45,17 @@ const COMMON_NAMES: Record<string, { name: string; abbreviations: string }> = {
 /** Words that can follow a common name, as in "central standard time". */
 const NAME_SUFFIXES = / (?:standard|daylight|time|zone|timezone)\b/g;
 
-/** Lower-case words without accents or punctuation, separated by single spaces. */
-function createSearchKey(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036F.'’]/g, '')
-    .toLowerCase()
-    .replace(/[\s_/,-]+/g, ' ')
-    .trim();
-}
-
 function createIndexEntry(zone: string): IndexEntry {
   const city = formatZoneCity(zone);
   const { name = '', abbreviations = '' } = COMMON_NAMES[zone] ?? {};
+  const aliases = getZoneAliases(city);
   const area = zone.split('/').slice(0, -1).reverse().join(', ').replace(/_/g, ' ');
   return {
     option: { zone, city, region: name || area },
     cityKey: createSearchKey(city),
     commonNameKey: createSearchKey(name),
-    searchKey: ` ${createSearchKey(`${city} ${zone} ${name} ${abbreviations}`)}`,
+    aliasKeys: aliases.map(createSearchKey),
+    searchKey: ` ${createSearchKey(`${city} ${zone} ${aliases.join(' ')} ${name} ${abbreviations}`)}`,
   };
 }
 
@@ -76,8 +70,8 @@ function getIndex(): IndexEntry[] {
 }
 
 /** Lower is better. */
-function rankEntry({ cityKey, commonNameKey }: IndexEntry, queryKey: string): number {
-  if (queryKey === '') return 0;
+function rankEntry({ cityKey, commonNameKey, aliasKeys }: IndexEntry, queryKey: string): number {
+  if (queryKey === '' || aliasKeys.includes(queryKey)) return 0;
   if (commonNameKey.startsWith(queryKey) && /^\w+ time$/.test(commonNameKey)) return 0;
   if (cityKey.startsWith(queryKey)) return 1;
   if (commonNameKey.startsWith(queryKey)) return 2;

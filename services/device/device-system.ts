@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { selectionAsync } from 'expo-haptics';
 import { getCalendars, Weekday } from 'expo-localization';
 import { Appearance, Linking } from 'react-native';
@@ -26,5 +27,9 @@ export const deviceSystem: SystemService = {
   playSelectionHaptic() {
     // A haptic is optional feedback, so its failure must not affect the action that it accompanies.
     selectionAsync().catch(() => undefined);
+  },
+
+  createUuid() {
+    return randomUUID();
   },
 };

@@ -1,0 +1,87 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { FormProvider, useForm, useFormState, useWatch } from 'react-hook-form';
+
+import { CoordinateEditor } from '@/components/coordinates/coordinate-editor';
+import { CoordinateFormatHint } from '@/components/coordinates/coordinate-format-hint';
+import { Button, type ButtonProps } from '@/components/ui/button';
+import { FormLayout } from '@/components/ui/form-layout';
+import { Notice } from '@/components/ui/notice';
+import type { SpotDetails } from '@/domain/spots/spot';
+import {
+  createSpotFormValues,
+  spotFormSchema,
+  type SpotDraft,
+} from '@/domain/spots/spot-form-schema';
+import type { SpotSaveFailure } from '@/hooks/use-spot-saving';
+import { useRegionalSettings } from '@/hooks/use-system';
+
+import { SpotKindField } from './spot-kind-field';
+import { SpotNameField } from './spot-name-field';
+
+const FAILURE_MESSAGES: Record<SpotSaveFailure, string> = {
+  readFailed: "Your saved spots couldn't be opened. Tap Save to try again.",
+  writeFailed: 'Check that your phone has free space, then tap Save again.',
+};
+
+interface SpotFormProps {
+  initialValue: SpotDraft | null;
+  isSaving: boolean;
+  failure: SpotSaveFailure | null;
+  onSubmit(details: SpotDetails): void;
+  onDirtyChange(isDirty: boolean): void;
+  /** Content below the fields. */
+  children?: ReactNode;
+}
+
+export function SpotForm({
+  initialValue,
+  isSaving,
+  failure,
+  onSubmit,
+  onDirtyChange,
+  children,
+}: SpotFormProps): ReactElement {
+  const { timeZone: deviceZone } = useRegionalSettings();
+  const form = useForm({
+    resolver: zodResolver(spotFormSchema),
+    defaultValues: createSpotFormValues(initialValue, deviceZone),
+  });
+  const { isDirty } = useFormState({ control: form.control });
+  const submit = form.handleSubmit((details) => onSubmit(details));
+
+  useEffect(() => {
+    onDirtyChange(isDirty);
+  }, [isDirty, onDirtyChange]);
+
+  return (
+    <FormProvider {...form}>
+      <FormLayout
+        footer={
+          <>
+            {failure && (
+              <Notice
+                tone="error"
+                title="Couldn't save this spot"
+                message={FAILURE_MESSAGES[failure]}
+              />
+            )}
+            <SaveButton isLoading={isSaving} onPress={submit} />
+          </>
+        }
+      >
+        <SpotNameField shouldFocus={initialValue !== null && !initialValue.name} />
+        <SpotKindField />
+        <CoordinateEditor />
+        <CoordinateFormatHint />
+        {children}
+      </FormLayout>
+    </FormProvider>
+  );
+}
+
+/** Parses the values, since the form's `isValid` updates asynchronously after a keystroke. */
+function SaveButton(props: Pick<ButtonProps, 'isLoading' | 'onPress'>): ReactElement {
+  const isValid = spotFormSchema.safeParse(useWatch()).success;
+  return <Button {...props} label="Save" isDisabled={!isValid} />;
+}

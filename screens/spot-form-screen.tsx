@@ -1,0 +1,58 @@
+import { useState, type ReactElement } from 'react';
+
+import { DeleteSpotDialog } from '@/components/spots/delete-spot-dialog';
+import { SpotForm } from '@/components/spots/spot-form';
+import { Button } from '@/components/ui/button';
+import { DiscardDialog } from '@/components/ui/discard-dialog';
+import { Screen } from '@/components/ui/screen';
+import { findSpot } from '@/domain/spots/spot-index';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useSpotDeletion } from '@/hooks/use-spot-deletion';
+import { useSpotSaving } from '@/hooks/use-spot-saving';
+import { useStores } from '@/hooks/use-stores';
+import type { RootScreenProps } from '@/types/navigation';
+
+export function SpotFormScreen({ navigation, route }: RootScreenProps<'SpotForm'>): ReactElement {
+  const { spotId = null, coordinates = null } = route.params;
+  const { spots } = useStores();
+  // Read once, so that a deletion does not turn the closing screen into a new spot's form.
+  const [existingSpot] = useState(() => findSpot(spots.getState().index, spotId));
+  const [isDirty, setIsDirty] = useState(false);
+  const discardGuard = useDiscardGuard(isDirty);
+
+  function closeForm(): void {
+    discardGuard.release();
+    // The user may have left during the write.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  const deletion = useSpotDeletion(closeForm);
+  const { isSaving, failure, save } = useSpotSaving({
+    existingSpot,
+    shouldActivate: coordinates !== null,
+    onSaved: closeForm,
+  });
+
+  return (
+    <Screen title={existingSpot ? 'Edit spot' : 'New spot'} onBack={navigation.goBack}>
+      <SpotForm
+        initialValue={existingSpot ?? coordinates}
+        isSaving={isSaving}
+        failure={failure}
+        onDirtyChange={setIsDirty}
+        onSubmit={save}
+      >
+        {existingSpot && (
+          <Button
+            label="Delete spot"
+            icon="trash-outline"
+            variant="destructiveText"
+            onPress={() => deletion.dialog.open(existingSpot)}
+          />
+        )}
+      </SpotForm>
+      <DeleteSpotDialog deletion={deletion} />
+      <DiscardDialog guard={discardGuard} />
+    </Screen>
+  );
+}

@@ -1,0 +1,100 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import type { SpotLookup } from '@/domain/location/resolve-place';
+import type { Spot } from '@/domain/spots/spot';
+import {
+  createSpotIndex,
+  findSpot,
+  indexSpot,
+  upsertSpots,
+  type IndexedSpot,
+  type SpotIndex,
+} from '@/domain/spots/spot-index';
+import type { StorageService } from '@/services/storage-service';
+
+import type { LoadStatus } from './create-record-store';
+import { createSpotEntry, getSpotKey, listSpotIds, readSpots } from './spot-records';
+
+/** The JavaScript thread is free to render and to handle touches between batches. */
+export const READ_BATCH_SIZE = 200;
+
+export interface SpotState {
+  /** Complete only when `loadStatus` is `loaded`. */
+  index: SpotIndex;
+  unreadableIds: readonly string[];
+  loadStatus: LoadStatus;
+  /** True until the first batch is in `index` or the read has failed. */
+  isFirstBatchPending: boolean;
+  /** Reads all spots unless loaded, `priorityId` first. Reports failure through `loadStatus`. */
+  load(priorityId?: string | null): Promise<void>;
+  /** Adds or replaces `spots` in one write. Rejects, leaving `index` unchanged, if it fails. */
+  saveSpots(spots: readonly Spot[]): Promise<void>;
+  /** Rejects, leaving `index` unchanged, if the removal fails. */
+  deleteSpot(id: string): Promise<void>;
+}
+
+export function lookUpSpot(state: SpotState, id: string | null): SpotLookup {
+  if (id === null) return 'missing';
+  const mayExist = state.loadStatus !== 'loaded' || state.unreadableIds.includes(id);
+  return findSpot(state.index, id) ?? (mayExist ? 'unavailable' : 'missing');
+}
+
+export function createSpotStore(storage: StorageService): StoreApi<SpotState> {
+  let pendingLoad: Promise<void> | null = null;
+
+  return createStore<SpotState>((set, get) => {
+    async function readAllSpots(priorityId: string | null): Promise<void> {
+      const storedIds = await listSpotIds(storage);
+      const ids = [
+        ...storedIds.filter((id) => id === priorityId),
+        ...storedIds.filter((id) => id !== priorityId),
+      ];
+      const entries: IndexedSpot[] = [];
+      const unreadableIds: string[] = [];
+      for (let offset = 0; offset < ids.length; offset += READ_BATCH_SIZE) {
+        if (offset === READ_BATCH_SIZE) {
+          set({ index: createSpotIndex(entries), isFirstBatchPending: false });
+        }
+        const batch = await readSpots(storage, ids.slice(offset, offset + READ_BATCH_SIZE));
+        entries.push(...batch.spots.map(indexSpot));
+        unreadableIds.push(...batch.unreadableIds);
+      }
+      const index = createSpotIndex(entries);
+      set({ index, unreadableIds, loadStatus: 'loaded', isFirstBatchPending: false });
+    }
+
+    /** A write during a read could be lost from `index`, so writes wait for a complete read. */
+    async function ensureLoaded(): Promise<void> {
+      await get().load();
+      if (get().loadStatus !== 'loaded') throw new Error('Cannot write spots: the read failed.');
+    }
+
+    return {
+      index: [],
+      unreadableIds: [],
+      loadStatus: 'loading',
+      isFirstBatchPending: true,
+
+      async load(priorityId = null) {
+        if (get().loadStatus === 'loaded') return;
+        pendingLoad ??= readAllSpots(priorityId).catch(() =>
+          set({ loadStatus: 'failed', isFirstBatchPending: false }),
+        );
+        await pendingLoad;
+        pendingLoad = null;
+      },
+
+      async saveSpots(spots) {
+        await ensureLoaded();
+        await storage.writeEntries(spots.map(createSpotEntry));
+        set({ index: upsertSpots(get().index, spots) });
+      },
+
+      async deleteSpot(id) {
+        await ensureLoaded();
+        await storage.removeEntry(getSpotKey(id));
+        set({ index: get().index.filter(({ spot }) => spot.id !== id) });
+      },
+    };
+  });
+}
