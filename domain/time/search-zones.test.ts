@@ -20,6 +20,12 @@ describe('searchZones', () => {
     ['arizona', 'America/Phoenix'],
     ['cst', 'America/Chicago'],
     ['utc', 'UTC'],
+    ['US/Central', 'America/Chicago'],
+    ['US/Mountain', 'America/Denver'],
+    ['US/Pacific', 'America/Los_Angeles'],
+    ['kiev', 'Europe/Kyiv'],
+    ['Asia/Calcutta', 'Asia/Kolkata'],
+    ['saigon', 'Asia/Ho_Chi_Minh'],
   ])('ranks %j as %s first', (query, expectedZone) => {
     expect(searchZoneIds(query)[0]).toBe(expectedZone);
   });
