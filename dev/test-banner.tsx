@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/text';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { radii } from '@/styles/tokens';
 
-/** A dashed outline of the standard 320 × 50 dp banner. */
+/** A dashed outline of the standard 320 × 50 dp banner, inset on the narrowest phones. */
 export function TestBanner(): ReactElement {
   const styles = useStyles();
   return (
@@ -20,7 +20,7 @@ export function TestBanner(): ReactElement {
 const useStyles = createThemedStyles(({ colors }) => ({
   banner: {
     width: 320,
-    maxWidth: '100%',
+    maxWidth: '90%',
     height: 50,
     alignItems: 'center',
     justifyContent: 'center',
