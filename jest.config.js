@@ -12,6 +12,11 @@ function createProject(platform) {
     transform: {
       [SOURCE_PATTERN]: [transformer, { caller: { ...caller, supportsReactCompiler: true } }],
     },
+    // Metro bundles this source. The worklets plugin misses the gestures in the CommonJS build.
+    moduleNameMapper: {
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/jest-setup.ts'],

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
+import { useCoordinateFields } from '@/components/coordinates/use-coordinate-fields';
 import { TextField } from '@/components/ui/text-field';
 import type { SpotFormValues } from '@/domain/spots/spot-form-schema';
 import {
@@ -16,15 +17,18 @@ const ERROR_MESSAGES: Record<SpotNameErrorCode, string> = {
 
 /** Edits the `name` of the enclosing `FormProvider`. */
 export function SpotNameField({ shouldFocus }: { shouldFocus: boolean }): ReactElement {
-  const { field, fieldState } = useController<SpotFormValues, 'name'>({ name: 'name' });
+  const { field, fieldState, formState } = useController<SpotFormValues, 'name'>({ name: 'name' });
   const result = parseSpotName(field.value);
-  const isVisited = fieldState.isTouched || fieldState.isDirty;
+  const { coordinates } = useCoordinateFields();
+  // A skipped name is reported once it is the only reason that Save is disabled.
+  const isSkipped = formState.isDirty && coordinates !== null;
+  const shouldShowError = fieldState.isTouched || fieldState.isDirty || isSkipped;
   return (
     <TextField
       label="Name"
       placeholder="Stand, blind or lake"
       value={field.value}
-      errorMessage={!result.ok && isVisited ? ERROR_MESSAGES[result.errorCode] : undefined}
+      errorMessage={!result.ok && shouldShowError ? ERROR_MESSAGES[result.errorCode] : undefined}
       onChangeText={field.onChange}
       onBlur={field.onBlur}
       autoFocus={shouldFocus}
