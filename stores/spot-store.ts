@@ -39,6 +39,10 @@ export function lookUpSpot(state: SpotState, id: string | null): SpotLookup {
   return findSpot(state.index, id) ?? (mayExist ? 'unavailable' : 'missing');
 }
 
+function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve));
+}
+
 export function createSpotStore(storage: StorageService): StoreApi<SpotState> {
   let pendingLoad: Promise<void> | null = null;
 
@@ -55,6 +59,7 @@ export function createSpotStore(storage: StorageService): StoreApi<SpotState> {
         if (offset === READ_BATCH_SIZE) {
           set({ index: createSpotIndex(entries), isFirstBatchPending: false });
         }
+        if (offset > 0) await yieldToEventLoop();
         const batch = await readSpots(storage, ids.slice(offset, offset + READ_BATCH_SIZE));
         entries.push(...batch.spots.map(indexSpot));
         unreadableIds.push(...batch.unreadableIds);

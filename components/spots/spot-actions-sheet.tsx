@@ -9,8 +9,6 @@ import { formatCoordinates } from '@/domain/coordinates/format-coordinates';
 import type { Spot } from '@/domain/spots/spot';
 import type { ModalState } from '@/hooks/use-modal';
 
-import { SPOT_KIND_LABELS } from './spot-text';
-
 interface SpotActionsSheetProps {
   sheet: ModalState<Spot>;
   onShow(spot: Spot): void;
@@ -36,7 +34,7 @@ export function SpotActionsSheet({
     <BottomSheet
       isOpen={sheet.isOpen}
       title={spot.name}
-      subtitle={`${SPOT_KIND_LABELS[spot.kind]} · ${formatCoordinates(spot)}`}
+      subtitle={formatCoordinates(spot)}
       onClose={sheet.close}
     >
       <View>

@@ -45,6 +45,13 @@ export function SpotCard({
     isActive && 'active',
     rating !== null && `${formatStarCount(rating)} today`,
   ];
+  const activeTag = isActive && (
+    <View style={styles.activeTag}>
+      <Text variant="captionStrong" color="primary">
+        Active
+      </Text>
+    </View>
+  );
 
   return (
     <Card style={styles.card}>
@@ -61,13 +68,7 @@ export function SpotCard({
               <Text variant="bodyStrong" style={styles.name}>
                 {spot.name}
               </Text>
-              {isActive && (
-                <View style={styles.activeTag}>
-                  <Text variant="captionStrong" color="primary">
-                    Active
-                  </Text>
-                </View>
-              )}
+              {!isStacked && activeTag}
             </View>
             <Text variant="footnote" color="textMuted">
               {formatCoordinates(spot)}
@@ -78,6 +79,7 @@ export function SpotCard({
             <Text variant="caption" color="textMuted">
               today
             </Text>
+            {isStacked && activeTag}
           </View>
         </View>
       </Touchable>
@@ -112,5 +114,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.primaryContainer,
   },
   ratingColumn: { alignItems: 'flex-end' },
-  ratingRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  ratingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
 }));

@@ -73,7 +73,7 @@ export function SpotForm({
         <SpotNameField shouldFocus={initialValue !== null && !initialValue.name} />
         <SpotKindField />
         <CoordinateEditor />
-        <CoordinateFormatHint />
+        {initialValue === null && <CoordinateFormatHint />}
         {children}
       </FormLayout>
     </FormProvider>

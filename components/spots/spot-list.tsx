@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
 
 import { EmptyState } from '@/components/ui/empty-state';
@@ -12,15 +12,10 @@ interface SpotListProps extends Omit<FlatListProps<Spot>, 'data'> {
 
 /** The virtualized list that the Spots tab and the place picker share. */
 export function SpotList({ spots, query, ...listProps }: SpotListProps): ReactElement {
-  const listRef = useRef<FlatList<Spot>>(null);
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query]);
-
   return (
     <FlatList
-      ref={listRef}
+      // A new query remounts the list, so it starts at the top and renders only its first rows.
+      key={query}
       testID="spot-list"
       data={spots}
       keyExtractor={({ id }) => id}
@@ -34,7 +29,8 @@ export function SpotList({ spots, query, ...listProps }: SpotListProps): ReactEl
         )
       }
       initialNumToRender={9}
-      maxToRenderPerBatch={5}
+      maxToRenderPerBatch={2}
+      updateCellsBatchingPeriod={16}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

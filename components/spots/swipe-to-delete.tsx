@@ -1,4 +1,5 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -27,31 +28,36 @@ export function SwipeToDelete({
 }: SwipeToDeleteProps): ReactElement {
   const styles = useStyles();
   const rowRef = useRef<SwipeableMethods>(null);
-  const [isOpen, setIsOpen] = useState(false);
+  // The button is mounted only while it can be seen, which keeps rows cheap to scroll.
+  const [isRevealed, setIsRevealed] = useState(false);
   return (
     <ReanimatedSwipeable
       ref={rowRef}
       overshootRight={false}
       childrenContainerStyle={styles.content}
-      onSwipeableOpenStartDrag={() => onSwipeStart(rowRef.current)}
-      onSwipeableWillOpen={() => setIsOpen(true)}
-      onSwipeableWillClose={() => setIsOpen(false)}
+      onSwipeableOpenStartDrag={() => {
+        setIsRevealed(true);
+        onSwipeStart(rowRef.current);
+      }}
+      onSwipeableClose={() => setIsRevealed(false)}
       renderRightActions={(_progress, _translation, row) => (
-        <Touchable
-          label={label}
-          aria-hidden={!isOpen}
-          tabIndex={isOpen ? 0 : -1}
-          onPress={() => {
-            row.close();
-            onDelete();
-          }}
-          style={styles.action}
-        >
-          <Icon name="trash-outline" size={22} color="onError" />
-          <Text variant="labelStrong" color="onError" maxFontSizeMultiplier={1.3}>
-            Delete
-          </Text>
-        </Touchable>
+        <View style={styles.actionFrame}>
+          {isRevealed && (
+            <Touchable
+              label={label}
+              onPress={() => {
+                row.close();
+                onDelete();
+              }}
+              style={styles.action}
+            >
+              <Icon name="trash-outline" size={22} color="onError" />
+              <Text variant="labelStrong" color="onError" maxFontSizeMultiplier={1.3}>
+                Delete
+              </Text>
+            </Touchable>
+          )}
+        </View>
       )}
     >
       {children}
@@ -61,12 +67,11 @@ export function SwipeToDelete({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  actionFrame: { width: 84, marginRight: spacing.lg, marginVertical: spacing.xs },
   action: {
-    width: 84,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    marginRight: spacing.lg,
-    marginVertical: spacing.xs,
     borderRadius: radii.card,
     backgroundColor: colors.error,
   },
