@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useFormState } from 'react-hook-form';
 
 import { useCoordinateFields } from '@/components/coordinates/use-coordinate-fields';
 import { TextField } from '@/components/ui/text-field';
@@ -17,11 +17,12 @@ const ERROR_MESSAGES: Record<SpotNameErrorCode, string> = {
 
 /** Edits the `name` of the enclosing `FormProvider`. */
 export function SpotNameField({ shouldFocus }: { shouldFocus: boolean }): ReactElement {
-  const { field, fieldState, formState } = useController<SpotFormValues, 'name'>({ name: 'name' });
+  const { field, fieldState } = useController<SpotFormValues, 'name'>({ name: 'name' });
   const result = parseSpotName(field.value);
+  const { isDirty: isFormDirty } = useFormState();
   const { coordinates } = useCoordinateFields();
   // A skipped name is reported once it is the only reason that Save is disabled.
-  const isSkipped = formState.isDirty && coordinates !== null;
+  const isSkipped = isFormDirty && coordinates !== null;
   const shouldShowError = fieldState.isTouched || fieldState.isDirty || isSkipped;
   return (
     <TextField
