@@ -16,7 +16,7 @@ interface LocationCallbacks {
 
 export interface CurrentLocation {
   status: 'idle' | 'locating' | 'unavailable';
-  locate(): Promise<void>;
+  requestLocation(): Promise<void>;
   /** Discards the result of the request in progress. */
   cancel(): void;
 }
@@ -39,7 +39,7 @@ export function useCurrentLocation({ onLocated, onRefused }: LocationCallbacks):
     setStatus('idle');
   }
 
-  async function locate(): Promise<void> {
+  async function requestLocation(): Promise<void> {
     const request = Symbol();
     activeRequest.current = request;
     setStatus('locating');
@@ -63,5 +63,5 @@ export function useCurrentLocation({ onLocated, onRefused }: LocationCallbacks):
     }
   }
 
-  return { status, locate, cancel };
+  return { status, requestLocation, cancel };
 }

@@ -7,18 +7,18 @@ export interface DiscardGuard {
   isConfirming: boolean;
   confirmDiscard(): void;
   cancelDiscard(): void;
-  /** Lets the screen close without a question, once its edits are saved. */
-  release(): void;
+  /** Allows removal with no confirmation. Call it once the edits are saved. */
+  disableGuard(): void;
 }
 
-/** Holds back any removal of the current screen while `hasUnsavedEdits` is true. */
+/** Intercepts any removal of the current screen while `hasUnsavedEdits` is true. */
 export function useDiscardGuard(hasUnsavedEdits: boolean): DiscardGuard {
   const navigation = useNavigation();
   const dialog = useModal<NavigationAction>();
-  const isReleased = useRef(false);
+  const isDisabled = useRef(false);
 
   usePreventRemove(hasUnsavedEdits, ({ data }) => {
-    if (isReleased.current) navigation.dispatch(data.action);
+    if (isDisabled.current) navigation.dispatch(data.action);
     else dialog.open(data.action);
   });
 
@@ -29,8 +29,8 @@ export function useDiscardGuard(hasUnsavedEdits: boolean): DiscardGuard {
       dialog.close();
       if (dialog.value) navigation.dispatch(dialog.value);
     },
-    release() {
-      isReleased.current = true;
+    disableGuard() {
+      isDisabled.current = true;
     },
   };
 }

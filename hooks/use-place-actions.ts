@@ -8,7 +8,7 @@ import { useUpdateSettings } from './use-settings';
 
 export interface PlaceActions {
   locationStatus: CurrentLocation['status'];
-  locate(): void;
+  requestLocation(): void;
   selectPlace(place: Place): void;
   openCoordinateEntry(): void;
   /** Opens the form of a new spot at `coordinates`. */
@@ -39,7 +39,7 @@ export function usePlaceActions(onDismiss?: () => void): PlaceActions {
 
   return {
     locationStatus: currentLocation.status,
-    locate: () => void currentLocation.locate(),
+    requestLocation: () => void currentLocation.requestLocation(),
     selectPlace(place) {
       currentLocation.cancel();
       commitPlace(place);

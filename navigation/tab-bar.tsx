@@ -15,6 +15,8 @@ import type { TabParamList } from '@/types/navigation';
 
 const TAB_ICONS: Record<keyof TabParamList, { selected: IconName; default: IconName }> = {
   Today: { selected: 'moon', default: 'moon-outline' },
+  Calendar: { selected: 'calendar', default: 'calendar-outline' },
+  Compare: { selected: 'git-compare', default: 'git-compare-outline' },
   Spots: { selected: 'location', default: 'location-outline' },
   Settings: { selected: 'settings', default: 'settings-outline' },
 };

@@ -20,7 +20,7 @@ export function CoordinateEntryScreen({
   const discardGuard = useDiscardGuard(isDirty);
 
   function savePlace(coordinates: ZonedCoordinates): void {
-    discardGuard.release();
+    discardGuard.disableGuard();
     navigation.goBack();
     updateSettings({ activePlace: createPlace('manual', coordinates) });
   }

@@ -21,7 +21,7 @@ export function SpotFormScreen({ navigation, route }: RootScreenProps<'SpotForm'
   const discardGuard = useDiscardGuard(isDirty);
 
   function closeForm(): void {
-    discardGuard.release();
+    discardGuard.disableGuard();
     // The user may have left during the write.
     if (navigation.isFocused()) navigation.goBack();
   }

@@ -13,7 +13,7 @@ import { spacing } from '@/styles/tokens';
 
 export function WelcomeScreen(): ReactElement {
   const paddingBottom = useBottomInset() + spacing.xxl;
-  const { locationStatus, locate, selectPlace, openCoordinateEntry } = usePlaceActions();
+  const { locationStatus, requestLocation, selectPlace, openCoordinateEntry } = usePlaceActions();
   const isLocating = locationStatus === 'locating';
   return (
     <View style={styles.screen}>
@@ -39,7 +39,7 @@ export function WelcomeScreen(): ReactElement {
           label={isLocating ? 'Finding you…' : 'Use current location'}
           icon="navigate"
           isLoading={isLocating}
-          onPress={locate}
+          onPress={requestLocation}
         />
         <Button
           label="Enter coordinates"

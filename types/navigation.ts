@@ -3,10 +3,13 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { GatedAction } from '@/domain/entitlement/gates';
 import type { LocationRefusal } from '@/domain/location/location-failure';
-import type { ZonedCoordinates } from '@/domain/location/place';
+import type { Place, ZonedCoordinates } from '@/domain/location/place';
+import type { CalendarDate } from '@/domain/time/types';
 
 export type TabParamList = {
   Today: undefined;
+  Calendar: undefined;
+  Compare: undefined;
   Spots: undefined;
   Settings: undefined;
 };
@@ -17,6 +20,8 @@ export type RootStackParamList = {
   CoordinateEntry: { locationRefusal?: LocationRefusal };
   /** `spotId` edits a spot; `coordinates` prefills a new one. */
   SpotForm: { spotId?: string; coordinates?: ZonedCoordinates };
+  /** Shows `place`, or else the active place. */
+  Day: { date: CalendarDate; place?: Place };
   Paywall: { blockedAction?: GatedAction['type'] };
   About: undefined;
   Terms: undefined;

@@ -40,7 +40,7 @@ export function PlaceSources({ selectedPlace, actions }: PlaceSourcesProps): Rea
         }
         aria-busy={isLocating}
         disabled={isLocating}
-        onPress={actions.locate}
+        onPress={actions.requestLocation}
       />
       <Divider />
       <ListRow

@@ -4,6 +4,7 @@ import { FormProvider, useForm, useFormState, useWatch } from 'react-hook-form';
 
 import { CoordinateEditor } from '@/components/coordinates/coordinate-editor';
 import { CoordinateFormatHint } from '@/components/coordinates/coordinate-format-hint';
+import { HemisphereNotice } from '@/components/coordinates/hemisphere-notice';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { FormLayout } from '@/components/ui/form-layout';
 import { Notice } from '@/components/ui/notice';
@@ -66,6 +67,7 @@ export function SpotForm({
                 message={FAILURE_MESSAGES[failure]}
               />
             )}
+            <HemisphereNotice />
             <SaveButton isLoading={isSaving} onPress={submit} />
           </>
         }
