@@ -28,7 +28,10 @@ export function useEntitlementRequest(): (request: Promise<Entitlement>) => Prom
       entitlement
         .getState()
         .update((cache) => applyStoreAnswer(cache, answer, now))
-        .catch(() => showToast("Couldn't save your Pro status on this phone.", 'error'));
+        .catch(() => {
+          // Only a Pro user loses anything to an unsaved answer: access on the next offline launch.
+          if (grantsPro) showToast("Couldn't save your Pro status on this phone.", 'error');
+        });
     }
     return grantsPro;
   };

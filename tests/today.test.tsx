@@ -21,8 +21,11 @@ import { UNUSUAL_DAYS } from './support/unusual-days';
 
 const settings = { activePlace: DEFAULT_PLACE };
 
-async function pressPeriodButton(index: number) {
-  await performAction(() => fireEvent.press(screen.getAllByTestId('period-button')[index]));
+async function pressPeriodButton(label: RegExp) {
+  const button = screen
+    .getAllByTestId('period-button')
+    .find(({ props }) => label.test(props.accessibilityLabel));
+  await performAction(() => fireEvent.press(button));
 }
 
 describe('Today', () => {
@@ -44,11 +47,17 @@ describe('Today', () => {
     expect(ads.callCounts).toEqual({ showBanner: 0, showAppOpen: 0 });
   });
 
-  test('shows the next date and its top period on Tomorrow', async () => {
+  test('shows the next date on Tomorrow', async () => {
     await renderApp({ settings });
     await pressByRole('radio', 'Tomorrow');
 
     expect(screen.getByText('Saturday, November 13 · Chicago time')).toBeOnTheScreen();
+  });
+
+  test('shows the top period instead of a countdown on Tomorrow', async () => {
+    await renderApp({ settings });
+    await pressByRole('radio', 'Tomorrow');
+
     expect(screen.getByText('10:26 AM – 12:26 PM')).toBeOnTheScreen();
   });
 
@@ -156,6 +165,15 @@ describe('unusual days', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  test.each([
+    ['shortDay', /^Sunrise 7:2\d AM$/],
+    ['longDay', /^Sunrise 6:5\d AM$/],
+  ])('applies the new UTC offset on %s', async (name, expectedLabel) => {
+    await renderApp(UNUSUAL_DAYS[name]);
+
+    expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+  });
+
   test('shows a sunset after midnight on the date that contains it', async () => {
     await renderApp(UNUSUAL_DAYS.sunsetAfterMidnight);
 
@@ -175,22 +193,36 @@ describe('Period Detail', () => {
 
   test('names the weekday of an end past midnight', async () => {
     await renderApp({ settings });
-    await pressPeriodButton(3);
+    await pressPeriodButton(/^Major period, Friday 10:05/);
 
     expect(screen.getByText('Ends Saturday')).toBeOnTheScreen();
   });
 
-  test('shows daylight and the zone', async () => {
+  test('shows whether the period is in daylight', async () => {
     await renderApp({ settings });
-    await pressPeriodButton(1);
+    await pressPeriodButton(/^Major period, 9:34/);
 
     expect(screen.getByText('In daylight')).toBeOnTheScreen();
+  });
+
+  test('names the zone and its offset', async () => {
+    await renderApp({ settings });
+    await pressPeriodButton(/^Major period, 9:34/);
+
     expect(screen.getByText('Chicago, UTC−6')).toBeOnTheScreen();
+  });
+
+  test('explains a clock change inside the period', async () => {
+    const activePlace = { ...DEFAULT_PLACE, lat: 51.48, lon: 0, timeZone: 'Europe/London' };
+    await renderApp({ settings: { activePlace }, now: '2027-10-31T09:00:00Z' });
+    await pressPeriodButton(/^Major period, 12:5\d.AM/);
+
+    expect(screen.getByText('Clocks go back 1 h in this period')).toBeOnTheScreen();
   });
 
   test('closes with its Close button', async () => {
     await renderApp({ settings });
-    await pressPeriodButton(1);
+    await pressPeriodButton(/^Major period, 9:34/);
     await pressButton('Close');
 
     expect(screen.queryByText('Major period')).toBeNull();
@@ -199,7 +231,7 @@ describe('Period Detail', () => {
   if (Platform.OS === 'android') {
     test('closes with the back button', async () => {
       await renderApp({ settings });
-      await pressPeriodButton(1);
+      await pressPeriodButton(/^Major period, 9:34/);
       await pressAndroidBack();
 
       expect(screen.queryByText('Major period')).toBeNull();

@@ -49,7 +49,7 @@ export function DayForecastView({
   return (
     <>
       <ScrollContent contentContainerStyle={styles.content}>
-        <View style={styles.hero}>
+        <View style={styles.summary}>
           <View style={styles.backdrop}>
             <Treeline />
           </View>
@@ -80,7 +80,7 @@ export function DayForecastView({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   content: { gap: spacing.sm, paddingTop: 0 },
-  hero: {
+  summary: {
     gap: spacing.md,
     marginHorizontal: -spacing.lg,
     paddingHorizontal: spacing.lg,

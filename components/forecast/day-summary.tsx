@@ -21,11 +21,12 @@ interface DaySummaryProps {
 /** The date, rating and moon, drawn on the header color. */
 export function DaySummary({ forecast, onExplainPress }: DaySummaryProps): ReactElement {
   const formatDate = useDateFormatter();
+  const zoneLabel = `${formatZoneCity(forecast.zone)} time`.replaceAll(' ', '\u00A0');
   return (
     <View style={styles.summary}>
       <View style={styles.ratingColumn}>
         <Text variant="footnoteStrong" color="onHeaderMuted">
-          {`${formatDate(forecast.date)} · ${formatZoneCity(forecast.zone)}\u00A0time`}
+          {`${formatDate(forecast.date)} ·\u00A0${zoneLabel}`}
         </Text>
         <View style={styles.ratingRow}>
           <Text role="heading" variant="display" color="onHeader">

@@ -37,8 +37,8 @@ export function PeriodButtons({
   return (
     <View style={styles.row}>
       {forecast.periods.map((period) => {
-        const isStarred = hasSunOverlap(forecast, period);
-        const overlapLabel = isStarred ? ', near sunrise or sunset' : '';
+        const hasOverlap = hasSunOverlap(forecast, period);
+        const overlapLabel = hasOverlap ? ', near sunrise or sunset' : '';
         return (
           <Touchable
             key={period.centerEvent + period.centerTime}
@@ -55,7 +55,7 @@ export function PeriodButtons({
               <Text variant="captionStrong" color="primary">
                 {PERIOD_KIND_LABELS[period.kind]}
               </Text>
-              {isStarred && <Icon name="star" size={11} color="ratingStar" />}
+              {hasOverlap && <Icon name="star" size={11} color="ratingStar" />}
             </View>
             <Text variant={isCompact ? 'captionStrong' : 'labelStrong'} isTabular>
               {/* A start time from the previous evening would read as tonight's. */}

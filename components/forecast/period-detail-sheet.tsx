@@ -12,6 +12,7 @@ import type { ModalState } from '@/hooks/use-modal';
 import { useSetting } from '@/hooks/use-settings';
 import { spacing } from '@/styles/tokens';
 
+import { ClockChangeNotice } from './clock-change-notice';
 import { formatPeriodLight } from './light-text';
 import { PERIOD_KIND_LABELS } from './period-text';
 import { PeriodWindow } from './period-window';
@@ -41,6 +42,7 @@ export function PeriodDetailSheet({
       onClose={sheet.close}
     >
       <PeriodWindow period={period} date={date} display={{ zone, clock }} />
+      <ClockChangeNotice period={period} zone={zone} />
       <View style={styles.row}>
         <DetailCard
           icon={period.inDaylight ? 'sunny' : 'moon'}

@@ -15,10 +15,10 @@ import { spacing } from '@/styles/tokens';
 import { formatCivilLight } from './light-text';
 
 const EVENT_COLUMNS = [
-  { name: 'sunrise', label: 'Sunrise', color: 'ratingStar' },
-  { name: 'sunset', label: 'Sunset', color: 'ratingStar' },
-  { name: 'moonrise', label: 'Moonrise', color: 'primary' },
-  { name: 'moonset', label: 'Moonset', color: 'primary' },
+  { name: 'sunrise', eventsKey: 'sunrises', label: 'Sunrise', color: 'ratingStar' },
+  { name: 'sunset', eventsKey: 'sunsets', label: 'Sunset', color: 'ratingStar' },
+  { name: 'moonrise', eventsKey: 'moonrises', label: 'Moonrise', color: 'primary' },
+  { name: 'moonset', eventsKey: 'moonsets', label: 'Moonset', color: 'primary' },
 ] as const;
 
 interface SunMoonCardProps {
@@ -36,7 +36,7 @@ export function SunMoonCard({ forecast, display }: SunMoonCardProps): ReactEleme
           <EventColumn
             key={column.name}
             column={column}
-            times={forecast.events[`${column.name}s`].map((time) => formatTime(time, display))}
+            times={forecast.events[column.eventsKey].map((time) => formatTime(time, display))}
           />
         ))}
       </View>

@@ -15,9 +15,9 @@ import { useRegionalSettings } from '@/hooks/use-system';
 import { spacing } from '@/styles/tokens';
 
 const TIME_MODE_OPTIONS: SegmentOption<Settings['timeMode']>[] = [
-  { value: 'spot', label: 'Spot time' },
-  { value: 'device', label: 'Phone time' },
-  { value: 'named', label: 'Named zone' },
+  { value: 'spot', label: 'Spot time', shortLabel: 'Spot' },
+  { value: 'device', label: 'Phone time', shortLabel: 'Phone' },
+  { value: 'named', label: 'Named zone', shortLabel: 'Named' },
 ];
 
 const CLOCK_OPTIONS: SegmentOption<Settings['clock']>[] = [
@@ -26,7 +26,7 @@ const CLOCK_OPTIONS: SegmentOption<Settings['clock']>[] = [
 ];
 
 const APPEARANCE_OPTIONS: SegmentOption<Settings['appearance']>[] = [
-  { value: 'system', label: 'Automatic' },
+  { value: 'system', label: 'Automatic', shortLabel: 'Auto' },
   { value: 'light', label: 'Light' },
   { value: 'dark', label: 'Dark' },
 ];

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { radii, spacing } from '@/styles/tokens';
 
@@ -23,6 +24,7 @@ export function Field({
   children,
 }: FieldProps): ReactElement {
   const styles = useStyles();
+  useAnnouncement(errorMessage);
   return (
     <View style={[styles.field, style]}>
       {label && (
@@ -34,7 +36,7 @@ export function Field({
         {children}
       </View>
       {errorMessage && (
-        <Text role="alert" aria-live="polite" variant="footnoteStrong" color="error">
+        <Text role="alert" variant="footnoteStrong" color="error">
           {errorMessage}
         </Text>
       )}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { MIN_TOUCH_TARGET, radii, spacing } from '@/styles/tokens';
 
@@ -26,11 +27,12 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const styles = useStyles();
   const accentColor = tone === 'error' ? 'error' : 'primary';
+  useAnnouncement(title);
   return (
     <View style={[styles.notice, styles[tone]]}>
       <Icon name={icon} color={accentColor} />
       <View style={styles.content}>
-        <View accessible role="alert" aria-live="polite">
+        <View accessible role="alert">
           <Text variant="bodyStrong" color={accentColor}>
             {title}
           </Text>

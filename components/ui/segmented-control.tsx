@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { useServices } from '@/hooks/use-services';
 import { useTheme } from '@/hooks/use-theme';
 import type { ColorName } from '@/styles/themes';
@@ -25,6 +26,8 @@ const THUMB_INSET = 3;
 export interface SegmentOption<Value> {
   value: Value;
   label: string;
+  /** Displayed instead of `label` in a narrow window. */
+  shortLabel?: string;
 }
 
 export interface SegmentedControlProps<Value> {
@@ -44,6 +47,7 @@ export function SegmentedControl<Value>({
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
   const { system } = useServices();
+  const isNarrow = useIsNarrowWindow();
   const colorNames = COLORS_BY_VARIANT[variant];
   const segmentPercent = 100 / options.length;
   const selectedIndex = options.findIndex((option) => option.value === value);
@@ -77,7 +81,7 @@ export function SegmentedControl<Value>({
             color={index === selectedIndex ? colorNames.selected : colorNames.text}
             align="center"
           >
-            {option.label}
+            {(isNarrow && option.shortLabel) || option.label}
           </Text>
         </Touchable>
       ))}

@@ -1,10 +1,11 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useStores } from '@/hooks/use-stores';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { durationsMs, radii, shadows, spacing } from '@/styles/tokens';
@@ -20,10 +21,10 @@ export function Toast(): ReactElement | null {
   const insets = useSafeAreaInsets();
   const { overlay } = useStores();
   const toast = useStore(overlay, (state) => state.toast);
+  useAnnouncement(toast?.text);
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.text);
     const timeoutMs = DURATION_MS_BY_TONE[toast.tone];
     const timer = setTimeout(() => overlay.getState().setToast(null), timeoutMs);
     return () => clearTimeout(timer);

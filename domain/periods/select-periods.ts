@@ -33,5 +33,9 @@ export function findTopPeriod(forecast: DayForecast): Period | undefined {
   const candidates = forecast.periods.filter((period) =>
     containsInstant(forecast.day, period.centerTime),
   );
-  return criteria.flatMap((isMatch) => candidates.filter(isMatch))[0];
+  for (const isMatch of criteria) {
+    const match = candidates.find(isMatch);
+    if (match) return match;
+  }
+  return undefined;
 }

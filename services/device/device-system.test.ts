@@ -40,6 +40,12 @@ test('uses defaults for null calendar fields', () => {
   });
 });
 
+test('reports UTC for a zone id that has no rules', () => {
+  mockCalendar({ timeZone: 'GMT+05:30' });
+
+  expect(deviceSystem.getRegionalSettings().timeZone).toBe('UTC');
+});
+
 test('reads the zone again on every call', () => {
   mockCalendar({ timeZone: 'America/Chicago' });
   deviceSystem.getRegionalSettings();

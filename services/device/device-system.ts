@@ -3,13 +3,16 @@ import { selectionAsync } from 'expo-haptics';
 import { getCalendars, Weekday } from 'expo-localization';
 import { Appearance, Linking } from 'react-native';
 
+import { isKnownZone } from '@/domain/time/zone';
+
 import type { SystemService } from '../system-service';
 
 export const deviceSystem: SystemService = {
   getRegionalSettings() {
     const [{ timeZone, uses24hourClock, firstWeekday }] = getCalendars();
     return {
-      timeZone: timeZone ?? 'UTC',
+      // Android can report an id with no IANA rules, such as "GMT+05:30".
+      timeZone: timeZone !== null && isKnownZone(timeZone) ? timeZone : 'UTC',
       clock: uses24hourClock ? '24h' : '12h',
       // expo-localization numbers Sunday as 1.
       firstWeekday: (firstWeekday ?? Weekday.SUNDAY) - Weekday.SUNDAY,
