@@ -12,6 +12,8 @@ export const settingsSchema = z.object({
   activePlace: placeSchema.nullable(),
   lastFix: zonedCoordinatesSchema.nullable(),
   lastFixAt: z.iso.datetime().nullable(),
+  /** Null until the user has chosen the dates of the Season view. */
+  seasonRange: z.object({ start: z.iso.date(), end: z.iso.date() }).nullable(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -25,5 +27,6 @@ export function createDefaultSettings(deviceClock: ClockFormat): Settings {
     activePlace: null,
     lastFix: null,
     lastFixAt: null,
+    seasonRange: null,
   };
 }

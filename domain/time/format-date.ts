@@ -20,3 +20,23 @@ export function formatDateWithYear(date: CalendarDate): string {
 export function formatWeekday(date: CalendarDate): string {
   return dayjs.utc(date).format('dddd');
 }
+
+/** Returns "Fri, Nov 12, 2027". */
+export function formatShortDateWithYear(date: CalendarDate): string {
+  return dayjs.utc(date).format('ddd, MMM D, YYYY');
+}
+
+/** Returns "November 2027". */
+export function formatLongMonth(date: CalendarDate): string {
+  return dayjs.utc(date).format('MMMM YYYY');
+}
+
+/** Returns "Nov". */
+export function formatShortMonth(date: CalendarDate): string {
+  return dayjs.utc(date).format('MMM');
+}
+
+/** Returns "Sun" for `weekday` 0 through "Sat" for 6. */
+export function formatShortWeekday(weekday: number): string {
+  return dayjs.utc(0).day(weekday).format('ddd');
+}

@@ -1,0 +1,89 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import type { DateRange } from '@/domain/calendar/date-range';
+import { getMonthStart, intersectsMonth, type MonthIndex } from '@/domain/calendar/month';
+import { formatLongMonth } from '@/domain/time/format-date';
+import { formatZoneCity } from '@/domain/time/format-zone';
+import { MIN_TOUCH_TARGET, spacing } from '@/styles/tokens';
+
+import { MonthJumpSheet } from './month-jump-sheet';
+
+interface MonthHeaderProps {
+  month: MonthIndex;
+  zone: string;
+  selectableRange: DateRange;
+  onMonthChange(month: MonthIndex): void;
+}
+
+/** The arrows, and the title that opens the jump to any month. */
+export function MonthHeader({
+  month,
+  zone,
+  selectableRange,
+  onMonthChange,
+}: MonthHeaderProps): ReactElement {
+  const [isJumpOpen, setIsJumpOpen] = useState(false);
+  const title = formatLongMonth(getMonthStart(month));
+  const zoneLabel = `${formatZoneCity(zone)} time`;
+
+  return (
+    <View style={styles.header}>
+      <IconButton
+        icon="chevron-back"
+        label="Previous month"
+        variant="outlined"
+        isDisabled={!intersectsMonth(selectableRange, month - 1)}
+        onPress={() => onMonthChange(month - 1)}
+      />
+      <Touchable
+        label={`${title}, ${zoneLabel}, change month`}
+        onPress={() => setIsJumpOpen(true)}
+        style={styles.titleButton}
+      >
+        <View style={styles.titleRow}>
+          <Text variant="title" align="center" style={styles.title}>
+            {title}
+          </Text>
+          <Icon name="chevron-down" size={16} color="text" />
+        </View>
+        <Text variant="caption" color="textMuted" align="center">
+          {zoneLabel}
+        </Text>
+      </Touchable>
+      <IconButton
+        icon="chevron-forward"
+        label="Next month"
+        variant="outlined"
+        isDisabled={!intersectsMonth(selectableRange, month + 1)}
+        onPress={() => onMonthChange(month + 1)}
+      />
+      <MonthJumpSheet
+        isOpen={isJumpOpen}
+        month={month}
+        selectableRange={selectableRange}
+        onSelect={(selectedMonth) => {
+          setIsJumpOpen(false);
+          onMonthChange(selectedMonth);
+        }}
+        onClose={() => setIsJumpOpen(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center' },
+  titleButton: { flex: 1, minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
+  title: { flexShrink: 1 },
+});
