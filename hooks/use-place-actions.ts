@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { LocationRefusal } from '@/domain/location/location-failure';
 import type { Place, ZonedCoordinates } from '@/domain/location/place';
+import type { PlaceTarget } from '@/types/navigation';
 
 import { useCurrentLocation, type CurrentLocation } from './use-current-location';
-import { useUpdateSettings } from './use-settings';
+import { usePlaceTarget } from './use-place-target';
 
 export interface PlaceActions {
   locationStatus: CurrentLocation['status'];
@@ -17,19 +18,22 @@ export interface PlaceActions {
   dismiss(): void;
 }
 
-/** The ways to choose a place. Each one discards a pending fix and then calls `onDismiss`. */
-export function usePlaceActions(onDismiss?: () => void): PlaceActions {
+/** The ways to choose the place of `target`. Each discards a pending fix and calls `onDismiss`. */
+export function usePlaceActions(
+  target: PlaceTarget = 'active',
+  onDismiss?: () => void,
+): PlaceActions {
   const navigation = useNavigation();
-  const updateSettings = useUpdateSettings();
+  const { setPlace } = usePlaceTarget(target);
 
-  function commitPlace(activePlace: Place): void {
+  function commitPlace(place: Place): void {
     onDismiss?.();
-    updateSettings({ activePlace });
+    setPlace(place);
   }
 
   function navigateToCoordinateEntry(locationRefusal?: LocationRefusal): void {
     onDismiss?.();
-    navigation.navigate('CoordinateEntry', { locationRefusal });
+    navigation.navigate('CoordinateEntry', { target, locationRefusal });
   }
 
   const currentLocation = useCurrentLocation({

@@ -8,6 +8,7 @@ import { useSetting } from '@/hooks/use-settings';
 import { useTheme } from '@/hooks/use-theme';
 import { AboutScreen } from '@/screens/about-screen';
 import { CoordinateEntryScreen } from '@/screens/coordinate-entry-screen';
+import { DayScreen } from '@/screens/day-screen';
 import { PaywallScreen } from '@/screens/paywall-screen';
 import { PrivacyScreen } from '@/screens/privacy-screen';
 import { SpotFormScreen } from '@/screens/spot-form-screen';
@@ -30,7 +31,10 @@ export function RootNavigator(): ReactElement {
       <NavigationContainer theme={createNavigationTheme(theme)}>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {hasActivePlace ? (
-            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <>
+              <Stack.Screen name="Tabs" component={TabNavigator} />
+              <Stack.Screen name="Day" component={DayScreen} />
+            </>
           ) : (
             <Stack.Screen name="Welcome" component={WelcomeScreen} />
           )}

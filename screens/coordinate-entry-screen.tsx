@@ -4,34 +4,42 @@ import { CoordinateForm } from '@/components/coordinates/coordinate-form';
 import { LocationRefusalNotice } from '@/components/places/location-refusal-notice';
 import { DiscardDialog } from '@/components/ui/discard-dialog';
 import { Screen } from '@/components/ui/screen';
-import { createPlace, type ZonedCoordinates } from '@/domain/location/place';
+import { createPlace, type Place } from '@/domain/location/place';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
-import { useSetting, useUpdateSettings } from '@/hooks/use-settings';
+import { usePlaceTarget } from '@/hooks/use-place-target';
 import type { RootScreenProps } from '@/types/navigation';
 
 export function CoordinateEntryScreen({
   navigation,
   route,
 }: RootScreenProps<'CoordinateEntry'>): ReactElement {
-  const { locationRefusal } = route.params;
-  const activePlace = useSetting('activePlace');
-  const updateSettings = useUpdateSettings();
+  const { target, locationRefusal } = route.params;
+  const { place, setPlace } = usePlaceTarget(target);
   const [isDirty, setIsDirty] = useState(false);
   const discardGuard = useDiscardGuard(isDirty);
 
-  function savePlace(coordinates: ZonedCoordinates): void {
+  function commitPlace(nextPlace: Place): void {
     discardGuard.disableGuard();
     navigation.goBack();
-    updateSettings({ activePlace: createPlace('manual', coordinates) });
+    setPlace(nextPlace);
   }
 
   return (
     <Screen title="Enter coordinates" onBack={navigation.goBack}>
       <CoordinateForm
-        header={locationRefusal && <LocationRefusalNotice refusal={locationRefusal} />}
-        initialValue={activePlace?.type === 'manual' ? activePlace : null}
+        header={
+          locationRefusal && (
+            <LocationRefusalNotice
+              // Typing changes the key, so that a late fix cannot discard the typed text.
+              key={String(isDirty)}
+              refusal={locationRefusal}
+              onLocated={commitPlace}
+            />
+          )
+        }
+        initialValue={place?.type === 'manual' ? place : null}
         onDirtyChange={setIsDirty}
-        onSubmit={savePlace}
+        onSubmit={(coordinates) => commitPlace(createPlace('manual', coordinates))}
       />
       <DiscardDialog guard={discardGuard} />
     </Screen>

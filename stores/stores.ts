@@ -3,6 +3,7 @@ import { createContext } from 'react';
 import type { RegionalSettings } from '@/services/system-service';
 import type { StorageService } from '@/services/storage-service';
 
+import { createCompareStore } from './compare-store';
 import { createEntitlementStore } from './entitlement-store';
 import { createOverlayStore } from './overlay-store';
 import { createPaywallStore } from './paywall-store';
@@ -11,6 +12,7 @@ import { createSpotStore } from './spot-store';
 import { createSystemStore } from './system-store';
 
 export interface Stores {
+  compare: ReturnType<typeof createCompareStore>;
   entitlement: ReturnType<typeof createEntitlementStore>;
   overlay: ReturnType<typeof createOverlayStore>;
   paywall: ReturnType<typeof createPaywallStore>;
@@ -22,6 +24,7 @@ export interface Stores {
 /** Creates the state of one app launch. */
 export function createStores(storage: StorageService, regionalSettings: RegionalSettings): Stores {
   return {
+    compare: createCompareStore(),
     entitlement: createEntitlementStore(storage),
     overlay: createOverlayStore(),
     paywall: createPaywallStore(),

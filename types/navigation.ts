@@ -1,10 +1,14 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { CompareColumn } from '@/domain/compare/slot-selection';
 import type { GatedAction } from '@/domain/entitlement/gates';
 import type { LocationRefusal } from '@/domain/location/location-failure';
 import type { Place, ZonedCoordinates } from '@/domain/location/place';
 import type { CalendarDate } from '@/domain/time/types';
+
+/** Where a chosen place goes: the active place, or a column of Compare. */
+export type PlaceTarget = 'active' | CompareColumn;
 
 export type TabParamList = {
   Today: undefined;
@@ -17,7 +21,7 @@ export type TabParamList = {
 export type RootStackParamList = {
   Welcome: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  CoordinateEntry: { locationRefusal?: LocationRefusal };
+  CoordinateEntry: { target: PlaceTarget; locationRefusal?: LocationRefusal };
   /** `spotId` edits a spot; `coordinates` prefills a new one. */
   SpotForm: { spotId?: string; coordinates?: ZonedCoordinates };
   /** Shows `place`, or else the active place. */

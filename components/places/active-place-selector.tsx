@@ -14,6 +14,7 @@ export function ActivePlaceSelector(): ReactElement {
       <PlaceChip place={place} onPress={() => setIsPickerOpen(true)} />
       <PlacePickerSheet
         isOpen={isPickerOpen}
+        target="active"
         selectedPlace={place}
         onClose={() => setIsPickerOpen(false)}
       />

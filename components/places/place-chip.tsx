@@ -27,7 +27,7 @@ export function PlaceChip({ place, onPress }: PlaceChipProps): ReactElement {
         <Text variant="bodyStrong" color="onHeader" numberOfLines={1} maxFontSizeMultiplier={1.5}>
           {name}
         </Text>
-        {place.type === 'current' && <FixAge />}
+        {place.type === 'current' && <FixAge place={place} />}
       </View>
       <Icon name="chevron-down" size={16} color="onHeader" />
     </Touchable>

@@ -23,10 +23,16 @@ import { PlaceSources } from './place-sources';
 interface PlaceOptionsProps {
   selectedPlace: Place;
   actions: PlaceActions;
+  /** The spot form makes a prefilled spot the active place, which only some pickers may do. */
+  canSavePlace: boolean;
 }
 
 /** The body of the place picker. A query hides all but the spots, to leave room for a keyboard. */
-export function PlaceOptions({ selectedPlace, actions }: PlaceOptionsProps): ReactElement {
+export function PlaceOptions({
+  selectedPlace,
+  actions,
+  canSavePlace,
+}: PlaceOptionsProps): ReactElement {
   const { loadStatus, spotCount, isListLong } = useSpotSummary();
   const { spots, query, appliedQuery, setQuery } = useSpotFilter();
   const isFiltering = appliedQuery !== '';
@@ -70,7 +76,7 @@ export function PlaceOptions({ selectedPlace, actions }: PlaceOptionsProps): Rea
         )}
         alwaysBounceVertical={false}
       />
-      {selectedPlace.type !== 'spot' && !isFiltering && (
+      {canSavePlace && selectedPlace.type !== 'spot' && !isFiltering && (
         <Button
           label="Save this place"
           icon="bookmark-outline"

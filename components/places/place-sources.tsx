@@ -7,6 +7,7 @@ import { IconBadge } from '@/components/ui/icon-badge';
 import { ListRow } from '@/components/ui/list-row';
 import { formatCoordinates } from '@/domain/coordinates/format-coordinates';
 import type { Place } from '@/domain/location/place';
+import { useIsLastFix } from '@/hooks/use-is-last-fix';
 import { useLastFixLabel } from '@/hooks/use-last-fix-label';
 import type { PlaceActions } from '@/hooks/use-place-actions';
 import { useTheme } from '@/hooks/use-theme';
@@ -23,9 +24,7 @@ export function PlaceSources({ selectedPlace, actions }: PlaceSourcesProps): Rea
   const lastFixLabel = useLastFixLabel() ?? 'One GPS fix, no signal needed';
   const isLocating = actions.locationStatus === 'locating';
   const isManual = selectedPlace.type === 'manual';
-  const selectionMark = selectedPlace.type === 'current' && (
-    <Icon name="checkmark-circle" size={24} />
-  );
+  const selectionMark = useIsLastFix(selectedPlace) && <Icon name="checkmark-circle" size={24} />;
   return (
     <View>
       {actions.locationStatus === 'unavailable' && (
