@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import { useForegroundListener } from './use-foreground-listener';
 import { useServices } from './use-services';
 
 /** Returns whether the phone is online, and false until that is known. */
@@ -12,6 +13,8 @@ export function useIsOnline(): boolean {
     void connectivity.isOnline().then((value) => setIsOnline((current) => current ?? value));
     return connectivity.subscribe(setIsOnline);
   }, [connectivity]);
+  // Android sends no change event when it unblocks the network for a returning app.
+  useForegroundListener(() => void connectivity.isOnline().then(setIsOnline));
 
   return isOnline ?? false;
 }

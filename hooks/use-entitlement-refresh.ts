@@ -4,20 +4,24 @@ import { useIsOnline } from './use-connectivity';
 import { useEntitlementRequest } from './use-entitlement-request';
 import { useForegroundListener } from './use-foreground-listener';
 import { useServices } from './use-services';
+import { useStores } from './use-stores';
 
-/** Refreshes the entitlement cache on launch, foreground and reconnect. Call it once. */
+/** Refreshes the entitlement cache on mount, on foreground and on reconnect. */
 export function useEntitlementRefresh(): void {
   const { billing } = useServices();
+  const { entitlement } = useStores();
   const isOnline = useIsOnline();
   const requestEntitlement = useEntitlementRequest();
 
-  function refreshIfOnline(): void {
+  async function refreshCache(): Promise<void> {
+    // This repeats a failed read, which would otherwise hide Pro while offline.
+    await entitlement.getState().load();
     if (!isOnline) return;
     // An unreachable store counts as offline: the cache stays as it is, with no message.
-    requestEntitlement(billing.getEntitlement()).catch(() => undefined);
+    await requestEntitlement(billing.getEntitlement()).catch(() => undefined);
   }
 
-  const onConnectivityChange = useEffectEvent(refreshIfOnline);
-  useEffect(() => onConnectivityChange(), [isOnline]);
-  useForegroundListener(refreshIfOnline);
+  const onConnectivityChange = useEffectEvent(refreshCache);
+  useEffect(() => void onConnectivityChange(), [isOnline]);
+  useForegroundListener(refreshCache);
 }

@@ -1,5 +1,5 @@
 import {
-  applyStoreAnswer,
+  applyBillingResponse,
   EMPTY_ENTITLEMENT_CACHE,
   hasProAccess,
   type Entitlement,
@@ -9,8 +9,8 @@ import { useStores } from './use-stores';
 import { useShowToast } from './use-toast';
 
 /**
- * Returns a function that caches the answer to a store request and resolves with whether that
- * answer grants Pro. A rejected request leaves the cache unchanged.
+ * Returns a function that caches the response to a store request and resolves with whether that
+ * response grants Pro. A rejected request leaves the cache unchanged.
  */
 export function useEntitlementRequest(): (request: Promise<Entitlement>) => Promise<boolean> {
   const { entitlement } = useStores();
@@ -18,18 +18,21 @@ export function useEntitlementRequest(): (request: Promise<Entitlement>) => Prom
 
   return async (request) => {
     const cacheAtStart = entitlement.getState().value;
-    const answer = await request;
+    const response = await request;
     const now = Date.now();
-    const grantsPro = hasProAccess(applyStoreAnswer(EMPTY_ENTITLEMENT_CACHE, answer, now), now);
+    const grantsPro = hasProAccess(
+      applyBillingResponse(EMPTY_ENTITLEMENT_CACHE, response, now),
+      now,
+    );
 
     // A slow "none" must not undo a purchase that completed while it was in flight.
     const isOutdated = !grantsPro && entitlement.getState().value !== cacheAtStart;
     if (!isOutdated) {
       entitlement
         .getState()
-        .update((cache) => applyStoreAnswer(cache, answer, now))
+        .update((cache) => applyBillingResponse(cache, response, now))
         .catch(() => {
-          // Only a Pro user loses anything to an unsaved answer: access on the next offline launch.
+          // Only a Pro user loses anything to an unsaved response: access on the next offline launch.
           if (grantsPro) showToast("Couldn't save your Pro status on this phone.", 'error');
         });
     }

@@ -18,14 +18,14 @@ export function useIsPro(): boolean {
   return useStore(system, (state) => hasProAccess(cache, state.now));
 }
 
-/** Returns a function that runs `run` now if `action` is allowed, or else after a purchase. */
-export function useProGate(): (action: GatedAction, run: () => void) => void {
+/** Returns a function that runs `runAction` now if `action` is allowed, or else after a purchase. */
+export function useProGate(): (action: GatedAction, runAction: () => void) => void {
   const navigation = useNavigation();
   const { paywall } = useStores();
   const isPro = useIsPro();
-  return (action, run) => {
-    if (isActionAllowed(action, isPro)) return run();
-    paywall.setState({ resumeAction: run });
+  return (action, runAction) => {
+    if (isActionAllowed(action, isPro)) return runAction();
+    paywall.setState({ resumeAction: runAction });
     navigation.navigate('Paywall', { blockedAction: action.type });
   };
 }

@@ -8,7 +8,7 @@ import { useServices } from './use-services';
 interface ProductsState {
   /** Null while loading; empty when the store failed or offers nothing. Annual comes first. */
   products: Product[] | null;
-  retry(): void;
+  reloadProducts(): void;
 }
 
 export function useProducts(): ProductsState {
@@ -28,5 +28,5 @@ export function useProducts(): ProductsState {
     );
   }, [billing, isLoading]);
 
-  return { products, retry: () => setProducts(null) };
+  return { products, reloadProducts: () => setProducts(null) };
 }

@@ -1,12 +1,13 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
+import { useStore } from 'zustand';
 
 import type { Entitlement } from '@/domain/entitlement/entitlement';
 import { BILLING_TIMEOUT_MS, BillingCancelled, BillingRefused } from '@/services/billing-service';
+import type { PurchaseOperation } from '@/stores/paywall-store';
 
 import { useEntitlementRequest } from './use-entitlement-request';
 import { useServices } from './use-services';
-
-type PurchaseOperation = 'buy' | 'restore';
+import { useStores } from './use-stores';
 
 export type PurchaseFailure =
   'timeout' | 'refused' | 'unavailable' | 'unconfirmed' | 'nothingToRestore';
@@ -14,8 +15,8 @@ export type PurchaseFailure =
 export interface Purchase {
   pendingOperation: PurchaseOperation | null;
   failure: PurchaseFailure | null;
-  buy(productId: string): void;
-  restore(): void;
+  buyProduct(productId: string): void;
+  restorePurchases(): void;
 }
 
 function getFailure(error: unknown): PurchaseFailure | null {
@@ -27,36 +28,45 @@ function getFailure(error: unknown): PurchaseFailure | null {
 export function usePurchase(onSuccess: () => void): Purchase {
   const { billing } = useServices();
   const requestEntitlement = useEntitlementRequest();
-  const [pendingOperation, setPendingOperation] = useState<PurchaseOperation | null>(null);
+  const { paywall } = useStores();
+  const pendingOperation = useStore(paywall, (state) => state.pendingOperation);
   const [failure, setFailure] = useState<PurchaseFailure | null>(null);
-  const latestRequest = useRef<Promise<Entitlement>>(null);
 
-  function trackRequest(operation: PurchaseOperation, request: Promise<Entitlement>): void {
-    function finishRequest(nextFailure: PurchaseFailure | null): void {
-      if (latestRequest.current !== request) return;
-      setPendingOperation(null);
-      setFailure(nextFailure);
+  function runOperation(
+    operation: PurchaseOperation,
+    sendRequest: () => Promise<Entitlement>,
+  ): void {
+    if (paywall.getState().pendingOperation !== null) return;
+    paywall.setState({ pendingOperation: operation });
+    setFailure(null);
+
+    let hasTimedOut = false;
+    const timer = setTimeout(() => {
+      finishOperation('timeout');
+      hasTimedOut = true;
+    }, BILLING_TIMEOUT_MS);
+
+    function finishOperation(nextFailure: PurchaseFailure | null): void {
+      clearTimeout(timer);
+      // After the timeout, `pendingOperation` belongs to a newer request or is already null.
+      if (!hasTimedOut) paywall.setState({ pendingOperation: null });
+      if (paywall.getState().pendingOperation === null) setFailure(nextFailure);
     }
 
-    latestRequest.current = request;
-    setPendingOperation(operation);
-    setFailure(null);
-    const timer = setTimeout(() => finishRequest('timeout'), BILLING_TIMEOUT_MS);
-    requestEntitlement(request)
-      .then((grantsPro) => {
-        if (!grantsPro)
-          return finishRequest(operation === 'buy' ? 'unconfirmed' : 'nothingToRestore');
-        finishRequest(null);
-        onSuccess();
-      })
-      .catch((error: unknown) => finishRequest(getFailure(error)))
-      .finally(() => clearTimeout(timer));
+    const failureWithoutPro = operation === 'buy' ? 'unconfirmed' : 'nothingToRestore';
+    requestEntitlement(sendRequest()).then(
+      (grantsPro) => {
+        finishOperation(grantsPro ? null : failureWithoutPro);
+        if (grantsPro) onSuccess();
+      },
+      (error: unknown) => finishOperation(getFailure(error)),
+    );
   }
 
   return {
     pendingOperation,
     failure,
-    buy: (productId) => trackRequest('buy', billing.purchase(productId)),
-    restore: () => trackRequest('restore', billing.restore()),
+    buyProduct: (productId) => runOperation('buy', () => billing.purchase(productId)),
+    restorePurchases: () => runOperation('restore', () => billing.restore()),
   };
 }

@@ -9,7 +9,7 @@ import { useShowToast } from './use-toast';
 export interface SpotDeletion {
   /** Open it with the spot to delete. */
   dialog: ModalState<Spot>;
-  confirm(): void;
+  confirmDeletion(): void;
 }
 
 /** Deletes a spot after confirmation, and replaces the active place if it was that spot. */
@@ -30,7 +30,7 @@ export function useSpotDeletion(onDeleted?: () => void): SpotDeletion {
     onDeleted?.();
   }
 
-  function confirm(): void {
+  function confirmDeletion(): void {
     const spot = dialog.value;
     if (!dialog.isOpen || !spot) return;
     dialog.close();
@@ -43,5 +43,5 @@ export function useSpotDeletion(onDeleted?: () => void): SpotDeletion {
       );
   }
 
-  return { dialog, confirm };
+  return { dialog, confirmDeletion };
 }

@@ -22,7 +22,7 @@ interface SpotSavingOptions {
 interface SpotSaving {
   isSaving: boolean;
   failure: SpotSaveFailure | null;
-  save(details: SpotDetails): Promise<void>;
+  saveSpot(details: SpotDetails): Promise<void>;
 }
 
 /** Saves one form's spot, once. A new spot is subject to the free limit; an edit never is. */
@@ -37,6 +37,8 @@ export function useSpotSaving({
   const updateSettings = useUpdateSettings();
   const showToast = useShowToast();
   const [status, setStatus] = useState<'idle' | 'saving' | SpotSaveFailure>('idle');
+  // A retry reuses the id: on iOS a write that was reported as failed can still be stored later.
+  const [newSpotId] = useState(() => system.createUuid());
   // A second tap can arrive before the render that disables the button.
   const hasStartedWrite = useRef(false);
 
@@ -58,7 +60,7 @@ export function useSpotSaving({
     onSaved();
   }
 
-  async function save(details: SpotDetails): Promise<void> {
+  async function saveSpot(details: SpotDetails): Promise<void> {
     if (existingSpot) return writeSpot(updateSpot(existingSpot, details, Date.now()));
 
     // The limit needs the number of saved spots, which only a complete read gives.
@@ -68,13 +70,13 @@ export function useSpotSaving({
     if (loadStatus !== 'loaded') return setStatus('readFailed');
     setStatus('idle');
     runGated({ type: 'addSpots', savedCount: index.length, addedCount: 1 }, () => {
-      void writeSpot(createSpot(system.createUuid(), details, Date.now()));
+      void writeSpot(createSpot(newSpotId, details, Date.now()));
     });
   }
 
   return {
     isSaving: status === 'saving',
     failure: status === 'idle' || status === 'saving' ? null : status,
-    save,
+    saveSpot,
   };
 }

@@ -8,23 +8,27 @@ import { PurchasePanel } from '@/components/paywall/purchase-panel';
 import { SubscriptionTerms } from '@/components/paywall/subscription-terms';
 import { AccentStripe } from '@/components/ui/accent-stripe';
 import { IconButton } from '@/components/ui/icon-button';
+import { StorageNotice } from '@/components/ui/storage-notice';
 import { Text } from '@/components/ui/text';
 import { FREE_SPOT_LIMIT } from '@/domain/entitlement/gates';
+import { useEntitlementRefresh } from '@/hooks/use-entitlement-refresh';
 import { usePaywallCompletion } from '@/hooks/use-paywall-completion';
 import { spacing } from '@/styles/tokens';
 import type { RootScreenProps } from '@/types/navigation';
 
-const MIN_ILLUSTRATION_HEIGHT = 72;
+const MIN_ILLUSTRATION_HEIGHT = 56;
 
 export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>): ReactElement {
   const insets = useSafeAreaInsets();
+  // A subscriber whose renewal is not cached yet passes through with no purchase.
+  useEntitlementRefresh();
   usePaywallCompletion();
   return (
     <View style={styles.screen}>
       <View style={[styles.illustration, { flexBasis: insets.top + MIN_ILLUSTRATION_HEIGHT }]}>
         <LakeIllustration style={StyleSheet.absoluteFill} />
         <View style={[styles.closeButton, { top: Math.max(insets.top, spacing.sm) }]}>
-          <IconButton icon="close" label="Close" variant="header" onPress={navigation.goBack} />
+          <IconButton icon="close" label="Close" variant="tonal" onPress={navigation.goBack} />
         </View>
       </View>
       <AccentStripe />
@@ -43,6 +47,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
               : 'Plan the whole season, not just tomorrow.'}
           </Text>
         </View>
+        <StorageNotice />
         <BenefitList />
         <PurchasePanel />
         <SubscriptionTerms />

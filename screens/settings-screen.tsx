@@ -9,16 +9,21 @@ import { SettingsRow } from '@/components/settings/settings-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
+import { StorageNotice } from '@/components/ui/storage-notice';
+import { useProStatus } from '@/hooks/use-pro-gate';
 
 export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
+  const proStatus = useProStatus();
   return (
     <Screen title="Settings">
       <ScrollContent>
+        <StorageNotice />
         <ProStatusCard />
         <DisplaySettingsCard />
         <RowGroup>
-          <RestoreRow />
+          {/* A change of status discards the row's message about the previous one. */}
+          <RestoreRow key={proStatus} />
           <ManageSubscriptionRow />
           <SettingsRow
             icon="information-circle-outline"

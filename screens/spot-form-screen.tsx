@@ -27,7 +27,7 @@ export function SpotFormScreen({ navigation, route }: RootScreenProps<'SpotForm'
   }
 
   const deletion = useSpotDeletion(closeForm);
-  const { isSaving, failure, save } = useSpotSaving({
+  const { isSaving, failure, saveSpot } = useSpotSaving({
     existingSpot,
     shouldActivate: coordinates !== null,
     onSaved: closeForm,
@@ -40,7 +40,7 @@ export function SpotFormScreen({ navigation, route }: RootScreenProps<'SpotForm'
         isSaving={isSaving}
         failure={failure}
         onDirtyChange={setIsDirty}
-        onSubmit={save}
+        onSubmit={saveSpot}
       >
         {existingSpot && (
           <Button

@@ -29,7 +29,7 @@ interface RecordOptions<Value> {
 function parseFields<Value>(
   text: string,
   { schema, defaultValue }: RecordOptions<Value>,
-): { value: Value; isIntact: boolean } {
+): { value: Value; isValid: boolean } {
   const data = parseRecord(text);
   const fields = Object.entries(data ?? {});
   const validFields = fields.filter(
@@ -38,7 +38,7 @@ function parseFields<Value>(
   );
   return {
     value: { ...defaultValue, ...Object.fromEntries(validFields) },
-    isIntact: data !== null && validFields.length === fields.length,
+    isValid: data !== null && validFields.length === fields.length,
   };
 }
 
@@ -55,8 +55,8 @@ export function createRecordStore<Value extends object>(
     const isLoaded = (): boolean => get().loadStatus === 'loaded';
 
     function applyStoredText(text: string = serializeRecord({})): void {
-      const { value, isIntact } = parseFields(text, options);
-      textToBackUp = isIntact ? null : text;
+      const { value, isValid } = parseFields(text, options);
+      textToBackUp = isValid ? null : text;
       set({
         value: pendingUpdaters.reduce((result, updater) => updater(result), value),
         loadStatus: 'loaded',

@@ -74,6 +74,23 @@ export function createSpotStore(storage: StorageService): StoreApi<SpotState> {
       if (get().loadStatus !== 'loaded') throw new Error('Cannot write spots: the read failed.');
     }
 
+    /**
+     * On iOS a failed write stays in AsyncStorage's memory and is stored with the next successful
+     * one. Writing the previous records back undoes a failed edit or removal, even if that fails too.
+     */
+    async function revertOnFailure(write: Promise<void>, ids: readonly string[]): Promise<void> {
+      try {
+        await write;
+      } catch (error) {
+        const idSet = new Set(ids);
+        const previousEntries = get()
+          .index.filter(({ spot }) => idSet.has(spot.id))
+          .map(({ spot }) => createSpotEntry(spot));
+        if (previousEntries.length > 0) await storage.writeEntries(previousEntries);
+        throw error;
+      }
+    }
+
     return {
       index: [],
       unreadableIds: [],
@@ -91,13 +108,14 @@ export function createSpotStore(storage: StorageService): StoreApi<SpotState> {
 
       async saveSpots(spots) {
         await ensureLoaded();
-        await storage.writeEntries(spots.map(createSpotEntry));
+        const ids = spots.map(({ id }) => id);
+        await revertOnFailure(storage.writeEntries(spots.map(createSpotEntry)), ids);
         set({ index: upsertSpots(get().index, spots) });
       },
 
       async deleteSpot(id) {
         await ensureLoaded();
-        await storage.removeEntry(getSpotKey(id));
+        await revertOnFailure(storage.removeEntry(getSpotKey(id)), [id]);
         set({ index: get().index.filter(({ spot }) => spot.id !== id) });
       },
     };

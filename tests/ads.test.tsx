@@ -218,3 +218,18 @@ describe('app-open ad', () => {
     expect(ads.presentedAppOpenCount).toBe(0);
   });
 });
+
+test('a subscriber whose renewal is not cached yet causes no ad call', async () => {
+  const billing = new FakeBilling();
+  billing.entitlementOutcome = 'monthly';
+  billing.delaysMs.getEntitlement = 2000;
+  const { ads } = await renderApp({
+    settings,
+    entitlement: SUBSCRIPTION,
+    now: AFTER_GRACE_PERIOD,
+    services: { billing },
+  });
+  await advanceTime(2000);
+
+  expect(ads.callCounts).toEqual(NO_CALLS);
+});

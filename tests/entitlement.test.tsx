@@ -111,3 +111,31 @@ test("Manage subscription opens the store's page", async () => {
 
   expect(billing.callCounts.openManage).toBe(1);
 });
+
+test('the cache refreshes in the foreground after a missed connectivity event', async () => {
+  const { connectivity } = await openSettings({
+    isOnline: false,
+    billingOptions: { entitlementOutcome: 'monthly' },
+  });
+  jest.spyOn(connectivity, 'isOnline').mockResolvedValue(true);
+  await returnAppToForeground();
+
+  expect(screen.getByText(/^Subscribed until/)).toBeOnTheScreen();
+});
+
+test('the Paywall closes for a subscriber whose launch refresh failed', async () => {
+  const { billing } = await openSettings({ billingOptions: { entitlementOutcome: 'unreachable' } });
+  billing.entitlementOutcome = 'annual';
+  await pressButton(/^Free plan/);
+
+  expect(screen.getByText(/^Subscribed until/)).toBeOnTheScreen();
+});
+
+test('a purchase clears the message of an empty restore', async () => {
+  await openSettings();
+  await pressButton('Restore purchases');
+  await pressButton(/^Free plan/);
+  await pressButton(/^Buy/);
+
+  expect(screen.queryByText('Nothing to restore')).toBeNull();
+});

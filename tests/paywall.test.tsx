@@ -101,6 +101,14 @@ describe('a purchase that settles after 20 seconds', () => {
     expect(screen.getByRole('button', { name: BUY })).toBeEnabled();
   });
 
+  test('keeps Buy disabled in a reopened Paywall', async () => {
+    await startSlowPurchase();
+    await pressButton('Close');
+    await pressButton(/^Free plan/);
+
+    expect(screen.getByRole('button', { name: BUY })).toBeDisabled();
+  });
+
   test('still unlocks Pro', async () => {
     await startSlowPurchase();
     await advanceTime(20_000);

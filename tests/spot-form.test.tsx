@@ -144,11 +144,11 @@ describe('the free limit', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Pine Lake');
   });
 
-  test('unlocking Pro saves the third spot and closes the form', async () => {
+  test.each([/^Buy/, /^Restore/])('%s saves the third spot and closes the form', async (button) => {
     const { billing } = await renderAppWithSpots([OAK_RIDGE, MILLE_LACS]);
     billing.restoreOutcome = 'lifetime';
     await saveNewSpot('Pine Lake');
-    await pressButton(/^Restore/);
+    await pressButton(button);
 
     expect(getListedSpotNames()).toEqual(['Mille Lacs', 'Oak Ridge stand', 'Pine Lake']);
   });
@@ -168,13 +168,18 @@ describe('with 5 spots after Pro has expired', () => {
     await relaunchApp(services, { now: '2027-12-20T12:00:00-06:00' });
   });
 
-  test('all are listed and can be edited', async () => {
+  test('all are listed', async () => {
+    await openSpotsTab();
+
+    expect(getListedSpotNames()).toHaveLength(5);
+  });
+
+  test('one can be edited', async () => {
     await openSpotsTab();
     await selectSpotAction('Oak Ridge 1', 'Edit');
     await enterText('Name', 'Elm Ridge');
     await pressButton('Save');
 
-    expect(getListedSpotNames()).toHaveLength(5);
     expect(getListedSpotNames()).toContain('Elm Ridge');
   });
 
@@ -191,4 +196,16 @@ describe('with 5 spots after Pro has expired', () => {
 
     expect(screen.getByText('Moonwake Pro')).toBeOnTheScreen();
   });
+});
+
+test('a retry after a failed write uses the same storage key', async () => {
+  const { storage } = await renderAppWithSpots([OAK_RIDGE]);
+  const writeEntries = jest.spyOn(storage, 'writeEntries');
+  storage.shouldFailWrites = true;
+  await saveNewSpot('Pine Lake');
+  storage.shouldFailWrites = false;
+  await pressButton('Save');
+
+  const [firstKey, secondKey] = writeEntries.mock.calls.map(([[[key]]]) => key);
+  expect(secondKey).toBe(firstKey);
 });

@@ -128,9 +128,11 @@ test('the filter finds one of 5,000 spots', async () => {
   expect(getListedSpotNames()).toEqual(['Étang Noir 4999']);
 });
 
-test.each([500, 5000])('of %i spots, only those on screen get a forecast', async (spotCount) => {
-  // A date of its own keeps each case clear of the forecasts that other tests cached.
-  const date = spotCount === 500 ? '2028-01-10' : '2028-02-10';
+// A date of its own keeps each case clear of the forecasts that other tests cached.
+test.each([
+  [500, '2028-01-10'],
+  [5000, '2028-02-10'],
+])('of %i spots, only those on screen get a forecast', async (spotCount, date) => {
   const spots = createTestSpots(spotCount);
   await renderAppWithSpots(spots, { now: `${date}T12:00:00-06:00` });
   await openSpotsTab();

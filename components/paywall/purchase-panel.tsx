@@ -14,8 +14,8 @@ import { ProductOptions, ProductOptionsLoading } from './product-options';
 /** The products with Buy and Restore, in every state of the store. */
 export function PurchasePanel(): ReactElement {
   const showToast = useShowToast();
-  const { products, retry } = useProducts();
-  const { pendingOperation, failure, buy, restore } = usePurchase(() =>
+  const { products, reloadProducts } = useProducts();
+  const { pendingOperation, failure, buyProduct, restorePurchases } = usePurchase(() =>
     showToast('Moonwake Pro is on'),
   );
   const [chosenProduct, setChosenProduct] = useState<Product>();
@@ -31,7 +31,7 @@ export function PurchasePanel(): ReactElement {
           icon="cloud-offline"
           title="Couldn't load prices"
           message="The store can't be reached right now."
-          action={{ label: 'Try again', onPress: retry }}
+          action={{ label: 'Try again', onPress: reloadProducts }}
         />
       )}
       {products && product && (
@@ -48,7 +48,7 @@ export function PurchasePanel(): ReactElement {
           label={product ? `Buy · ${product.price} ${PERIOD_TEXT[product.period].unit}` : 'Buy'}
           isDisabled={!product || isBusy}
           isLoading={pendingOperation === 'buy'}
-          onPress={() => product && buy(product.id)}
+          onPress={() => product && buyProduct(product.id)}
         />
         <Button
           label="Restore"
@@ -56,7 +56,7 @@ export function PurchasePanel(): ReactElement {
           isCompact
           isDisabled={isBusy}
           isLoading={pendingOperation === 'restore'}
-          onPress={restore}
+          onPress={restorePurchases}
         />
       </View>
     </>

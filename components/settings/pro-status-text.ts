@@ -9,23 +9,19 @@ export function formatProStatus(
   expiresAt: IsoInstant | null,
   zone: string,
 ): { title: string; detail: string } {
-  // `expiresAt` is set whenever `status` is subscribed or grace.
-  const formatEndDate = (offsetMs: number): string =>
-    formatDateWithYear(getDateInZone(toEpochMs(expiresAt ?? 0) + offsetMs, zone));
-
-  switch (status) {
-    case 'free':
-      return { title: 'Free plan', detail: 'Get Pro for any date, unlimited spots and no ads' };
-    case 'expired':
-      return { title: 'Pro has expired', detail: 'Your spots are safe. Renew to plan ahead again' };
-    case 'lifetime':
-      return { title: 'Moonwake Pro', detail: 'Lifetime · never expires' };
-    case 'subscribed':
-      return { title: 'Moonwake Pro', detail: `Subscribed until ${formatEndDate(0)}` };
-    case 'grace':
-      return {
-        title: 'Moonwake Pro',
-        detail: `Go online by ${formatEndDate(GRACE_PERIOD_MS)} to confirm your renewal`,
-      };
+  if (status === 'lifetime') return { title: 'Moonwake Pro', detail: 'Lifetime · never expires' };
+  if (status === 'free') {
+    return { title: 'Free plan', detail: 'Get Pro for any date, unlimited spots and no ads' };
   }
+  if (status === 'expired' || expiresAt === null) {
+    return { title: 'Pro has expired', detail: 'Your spots are safe. Renew to plan ahead again' };
+  }
+
+  const formatDate = (epochMs: number): string => formatDateWithYear(getDateInZone(epochMs, zone));
+  const expiresAtMs = toEpochMs(expiresAt);
+  const detail =
+    status === 'subscribed'
+      ? `Subscribed until ${formatDate(expiresAtMs)}`
+      : `Go online by ${formatDate(expiresAtMs + GRACE_PERIOD_MS)} to confirm your renewal`;
+  return { title: 'Moonwake Pro', detail };
 }

@@ -11,7 +11,7 @@ import { SettingsRow } from './settings-row';
 
 export function RestoreRow(): ReactElement {
   const showToast = useShowToast();
-  const { pendingOperation, failure, restore } = usePurchase(() =>
+  const { pendingOperation, failure, restorePurchases } = usePurchase(() =>
     showToast('Moonwake Pro is restored'),
   );
   return (
@@ -20,7 +20,7 @@ export function RestoreRow(): ReactElement {
         icon="refresh-outline"
         title="Restore purchases"
         isBusy={pendingOperation !== null}
-        onPress={restore}
+        onPress={restorePurchases}
       />
       {failure && <Notice {...FAILURE_TEXT[failure]} />}
     </View>

@@ -4,7 +4,7 @@ import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import type { SpotDeletion } from '@/hooks/use-spot-deletion';
 
 export function DeleteSpotDialog({ deletion }: { deletion: SpotDeletion }): ReactElement | null {
-  const { dialog, confirm } = deletion;
+  const { dialog, confirmDeletion } = deletion;
   if (!dialog.value) return null;
   return (
     <ConfirmDialog
@@ -12,7 +12,7 @@ export function DeleteSpotDialog({ deletion }: { deletion: SpotDeletion }): Reac
       title="Delete this spot?"
       message={`“${dialog.value.name}” will be removed from this phone. You can't undo this.`}
       confirmLabel="Delete"
-      onConfirm={confirm}
+      onConfirm={confirmDeletion}
       onCancel={dialog.close}
     />
   );

@@ -29,11 +29,11 @@ export function SpotCardList(callbacks: SpotCallbacks): ReactElement {
   const paddingBottom = useBottomInset() + spacing.sm;
   const openRowRef = useRef<SwipeableMethods>(null);
   // A store, so that scrolling re-renders only the rows that enter or leave the screen.
-  const [onScreenIds] = useState(() => createStore<string[]>(() => []));
+  const [viewableIdsStore] = useState(() => createStore<string[]>(() => []));
 
-  function updateOnScreenIds({ viewableItems }: { viewableItems: ViewToken<Spot>[] }): void {
+  function updateViewableIds({ viewableItems }: { viewableItems: ViewToken<Spot>[] }): void {
     const ids = viewableItems.map(({ key }) => key);
-    onScreenIds.setState(ids, true);
+    viewableIdsStore.setState(ids, true);
   }
 
   function replaceOpenRow(row: SwipeableMethods | null): void {
@@ -55,12 +55,12 @@ export function SpotCardList(callbacks: SpotCallbacks): ReactElement {
           <SpotRow
             {...callbacks}
             spot={item}
-            onScreenIds={onScreenIds}
+            viewableIdsStore={viewableIdsStore}
             onSwipeStart={replaceOpenRow}
           />
         )}
         viewabilityConfig={VIEWABILITY_CONFIG}
-        onViewableItemsChanged={updateOnScreenIds}
+        onViewableItemsChanged={updateViewableIds}
         onScrollBeginDrag={() => replaceOpenRow(null)}
         contentContainerStyle={{ paddingTop: spacing.md, paddingBottom }}
       />
@@ -70,20 +70,20 @@ export function SpotCardList(callbacks: SpotCallbacks): ReactElement {
 
 interface SpotRowProps extends SpotCallbacks {
   spot: Spot;
-  onScreenIds: StoreApi<string[]>;
+  viewableIdsStore: StoreApi<string[]>;
   onSwipeStart(row: SwipeableMethods | null): void;
 }
 
 /** FlatList creates new elements for all mounted rows whenever its window moves. */
 const SpotRow = memo(function SpotRow({
   spot,
-  onScreenIds,
+  viewableIdsStore,
   onShow,
   onMorePress,
   onDelete,
   onSwipeStart,
 }: SpotRowProps): ReactElement {
-  const isOnScreen = useStore(onScreenIds, (ids) => ids.includes(spot.id));
+  const isOnScreen = useStore(viewableIdsStore, (ids) => ids.includes(spot.id));
   const isActive = useSetting('activePlace')?.spotId === spot.id;
   return (
     <SwipeToDelete

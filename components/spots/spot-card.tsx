@@ -103,7 +103,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingRight: 0,
   },
   details: { flex: 1, gap: spacing.xs },
-  singleRow: { flexDirection: 'row', alignItems: 'center' },
+  singleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   flexibleText: { flex: 1 },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
   name: { flexShrink: 1 },

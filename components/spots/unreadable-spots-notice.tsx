@@ -7,7 +7,7 @@ export function UnreadableSpotsNotice({ count }: { count: number }): ReactElemen
     <Notice
       tone="error"
       title={`${count} saved ${count === 1 ? 'spot' : 'spots'} couldn't be read`}
-      message="Nothing has been deleted or overwritten."
+      message="Nothing has been deleted. Check for a Moonwake update, or add what is missing again."
     />
   );
 }

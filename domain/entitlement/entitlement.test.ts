@@ -1,5 +1,5 @@
 import {
-  applyStoreAnswer,
+  applyBillingResponse,
   EMPTY_ENTITLEMENT_CACHE,
   getProStatus,
   GRACE_PERIOD_MS,
@@ -12,9 +12,9 @@ const expiresAtMs = Date.parse(expiresAt);
 const subscription = { isPro: true, source: 'subscription', productId: 'monthly', expiresAt };
 const lifetime = { isPro: true, source: 'lifetime', productId: 'lifetime', expiresAt: null };
 
-function createCache(...answers) {
-  return answers.reduce(
-    (cache, answer) => applyStoreAnswer(cache, answer, 0),
+function createCache(...responses) {
+  return responses.reduce(
+    (cache, response) => applyBillingResponse(cache, response, 0),
     EMPTY_ENTITLEMENT_CACHE,
   );
 }
@@ -39,11 +39,11 @@ test('lifetime access never expires', () => {
 test.each([
   ['none', NO_ENTITLEMENT],
   ['a subscription', subscription],
-])('lifetime access survives an answer of %s', (_name, answer) => {
-  expect(createCache(lifetime, answer)).toMatchObject(lifetime);
+])('lifetime access survives a response of %s', (_name, response) => {
+  expect(createCache(lifetime, response)).toMatchObject(lifetime);
 });
 
-test('an answer of none ends a cached subscription at once', () => {
+test('a response of none ends a cached subscription at once', () => {
   expect(getProStatus(createCache(subscription, NO_ENTITLEMENT), expiresAtMs - 1)).toBe('expired');
 });
 

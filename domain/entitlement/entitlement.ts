@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { MS_PER_DAY, toEpochMs, toIsoInstant } from '@/domain/time/instant';
 
-/** How long a cached subscription is trusted past `expiresAt` with no answer from the store. */
+/** How long a cached subscription is trusted past `expiresAt` with no response from the store. */
 export const GRACE_PERIOD_MS = 3 * MS_PER_DAY;
 
 const entitlementSchema = z.object({
@@ -51,20 +51,20 @@ export function hasProAccess(cache: EntitlementCache, nowMs: number): boolean {
   return status !== 'free' && status !== 'expired';
 }
 
-/** Returns the cache after an answer from the store. No answer removes lifetime access. */
-export function applyStoreAnswer(
+/** Returns the cache after a response from the store. No response removes lifetime access. */
+export function applyBillingResponse(
   cache: EntitlementCache,
-  answer: Entitlement,
+  response: Entitlement,
   nowMs: number,
 ): EntitlementCache {
   const { isPro, source, productId, expiresAt } =
-    getProStatus(cache, nowMs) === 'lifetime' ? cache : answer;
+    getProStatus(cache, nowMs) === 'lifetime' ? cache : response;
   return {
     isPro,
     source,
     productId,
     expiresAt,
     checkedAt: toIsoInstant(nowMs),
-    hasSubscribed: cache.hasSubscribed || answer.source === 'subscription',
+    hasSubscribed: cache.hasSubscribed || response.source === 'subscription',
   };
 }

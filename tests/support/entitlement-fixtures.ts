@@ -1,5 +1,5 @@
 import {
-  applyStoreAnswer,
+  applyBillingResponse,
   EMPTY_ENTITLEMENT_CACHE,
   type Entitlement,
 } from '@/domain/entitlement/entitlement';
@@ -14,6 +14,6 @@ export function createEntitlementEntry(
   entitlement: Entitlement,
   now: string,
 ): [key: string, value: string] {
-  const cache = applyStoreAnswer(EMPTY_ENTITLEMENT_CACHE, entitlement, toEpochMs(now));
+  const cache = applyBillingResponse(EMPTY_ENTITLEMENT_CACHE, entitlement, toEpochMs(now));
   return [ENTITLEMENT_KEY, serializeRecord(cache)];
 }
