@@ -8,6 +8,7 @@ import { Platform, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { useServices } from '@/hooks/use-services';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { radii, shadows, spacing } from '@/styles/tokens';
@@ -27,6 +28,7 @@ const INSET_ADJUSTMENT = Platform.OS === 'android' ? spacing.sm : -spacing.md;
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const { system } = useServices();
+  const isNarrow = useIsNarrowWindow();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const paddingBottom = Math.max(insets.bottom + INSET_ADJUSTMENT, spacing.md);
 
@@ -38,7 +40,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
   return (
     <View
-      style={[styles.frame, { paddingBottom }]}
+      style={[styles.frame, isNarrow && styles.narrowFrame, { paddingBottom }]}
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
     >
       <View role="tablist" style={styles.bar}>
@@ -80,6 +82,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     bottom: 0,
     pointerEvents: 'box-none',
   },
+  narrowFrame: { left: spacing.xs, right: spacing.xs },
   bar: {
     flexDirection: 'row',
     padding: spacing.xs + 2,
@@ -88,7 +91,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     boxShadow: shadows.floating,
   },
   tab: {
-    flex: 1,
+    // Each tab starts at the width of its label, so the longest has room inside its pill.
+    flexGrow: 1,
     height: 52,
     alignItems: 'center',
     justifyContent: 'center',

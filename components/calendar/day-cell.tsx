@@ -104,7 +104,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   locked: { backgroundColor: colors.surfaceVariant },
   disabled: { opacity: 0.45 },
   today: { borderColor: colors.error },
-  stars: { fontSize: 10, lineHeight: 13, letterSpacing: -0.5 },
+  stars: { fontSize: 9, lineHeight: 13, letterSpacing: -0.5 },
   selection: {
     position: 'absolute',
     inset: -BORDER_WIDTH,

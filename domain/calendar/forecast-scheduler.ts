@@ -39,10 +39,12 @@ function resetBatchTimer(): void {
 /** Advances only the oldest job, so that a batch triggers at most one render. */
 function runBatch(): void {
   const [job] = pendingJobs;
+  if (!job) return;
   const { queries, forecasts } = job;
   const deadlineMs = performance.now() + BATCH_BUDGET_MS;
-  while (forecasts.length < queries.length && performance.now() < deadlineMs) {
-    forecasts.push(getDayForecast(queries[forecasts.length]));
+  for (const query of queries.slice(forecasts.length)) {
+    forecasts.push(getDayForecast(query));
+    if (performance.now() >= deadlineMs) break;
   }
   if (forecasts.length === queries.length) {
     pendingJobs.delete(job);

@@ -10,8 +10,8 @@ export const MONTHS_PER_YEAR = 12;
 export const DAYS_PER_WEEK = 7;
 
 export function getMonthIndex(date: CalendarDate): MonthIndex {
-  const [year, monthNumber] = date.split('-').map(Number);
-  return year * MONTHS_PER_YEAR + monthNumber - 1;
+  const utcDate = new Date(date);
+  return utcDate.getUTCFullYear() * MONTHS_PER_YEAR + utcDate.getUTCMonth();
 }
 
 export function getYear(month: MonthIndex): number {
@@ -56,7 +56,7 @@ export function listWeekdays(firstWeekday: number): number[] {
 /** Returns 4 to 6 rows of 7 cells. A cell outside `month` is null. */
 export function listWeeks(month: MonthIndex, firstWeekday: number): (CalendarDate | null)[][] {
   const dates = listDates(getMonthRange(month));
-  const firstColumn = listWeekdays(firstWeekday).indexOf(getWeekday(dates[0]));
+  const firstColumn = listWeekdays(firstWeekday).indexOf(getWeekday(getMonthStart(month)));
   const rowCount = Math.ceil((firstColumn + dates.length) / DAYS_PER_WEEK);
   return Array.from({ length: rowCount }, (_, row) =>
     Array.from(

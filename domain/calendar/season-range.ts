@@ -41,3 +41,9 @@ export function resolveSeasonRange(storedRange: DateRange | null, today: Calenda
   }
   return createSeasonRange(clampDate(storedRange.start, today, MAX_DATE), storedRange.end);
 }
+
+/** Returns the entry of `PRESET_MONTH_COUNTS` whose range from `today` equals `range`. */
+export function findPresetMonthCount(range: DateRange, today: CalendarDate): number | undefined {
+  if (range.start !== today) return undefined;
+  return PRESET_MONTH_COUNTS.find((count) => createPresetRange(today, count).end === range.end);
+}

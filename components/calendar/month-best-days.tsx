@@ -1,0 +1,64 @@
+import { useDeferredValue, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RowGroup } from '@/components/ui/row-group';
+import { Text } from '@/components/ui/text';
+import { getRankedRange, rankBestDays } from '@/domain/calendar/best-days';
+import { getMonthIndex, type MonthIndex } from '@/domain/calendar/month';
+import type { ForecastLocation } from '@/domain/calendar/month-forecasts';
+import type { CalendarDate } from '@/domain/time/types';
+import { useMonthForecasts } from '@/hooks/use-month-forecasts';
+import { useToday } from '@/hooks/use-system';
+import { spacing } from '@/styles/tokens';
+
+import { BestDayRow } from './best-day-row';
+
+const MAX_ROW_COUNT = 5;
+
+interface MonthBestDaysProps {
+  location: ForecastLocation;
+  month: MonthIndex;
+  onDatePress(date: CalendarDate): void;
+}
+
+export function MonthBestDays({
+  month,
+  location,
+  onDatePress,
+}: MonthBestDaysProps): ReactElement | null {
+  // The list renders after the grid above it has painted.
+  const deferredMonth = useDeferredValue<MonthIndex | null>(month, null);
+  if (deferredMonth === null) return null;
+  return <BestDayList month={deferredMonth} location={location} onDatePress={onDatePress} />;
+}
+
+function BestDayList({ location, month, onDatePress }: MonthBestDaysProps): ReactElement | null {
+  const today = useToday(location.zone);
+  const forecasts = useMonthForecasts(location, month);
+  if (forecasts === null) return null;
+  const bestDays = rankBestDays(forecasts, getRankedRange(month, today)).slice(0, MAX_ROW_COUNT);
+  const isCurrentMonth = month === getMonthIndex(today);
+
+  return (
+    <View style={styles.section}>
+      <Text role="heading" variant="heading">
+        {isCurrentMonth ? 'Best days left this month' : 'Best days of the month'}
+      </Text>
+      <RowGroup>
+        {bestDays.map((forecast) => (
+          <BestDayRow key={forecast.date} forecast={forecast} onPress={onDatePress} />
+        ))}
+        {bestDays.length === 0 && (
+          <Text color="textMuted" style={styles.emptyText}>
+            Nothing rates Good or better. Try next month.
+          </Text>
+        )}
+      </RowGroup>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm, paddingTop: spacing.xs },
+  emptyText: { paddingVertical: spacing.md },
+});

@@ -1,0 +1,106 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { ChipGroup } from '@/components/ui/chip-group';
+import { EmptyState } from '@/components/ui/empty-state';
+import { RowGroup } from '@/components/ui/row-group';
+import { Text } from '@/components/ui/text';
+import { rankBestDays, type DayFilter } from '@/domain/calendar/best-days';
+import type { DateRange } from '@/domain/calendar/date-range';
+import type { DayForecast } from '@/domain/forecast/types';
+import type { CalendarDate } from '@/domain/time/types';
+import { spacing } from '@/styles/tokens';
+
+import { BestDayRow } from './best-day-row';
+
+const PAGE_SIZE = 10;
+
+const FILTER_OPTIONS = [
+  { value: 'all', label: 'All days' },
+  { value: 'weekends', label: 'Weekends' },
+] as const;
+
+interface SeasonBestDaysProps {
+  /** Null until every month is computed, so that rows never move under a finger. */
+  forecasts: DayForecast[] | null;
+  range: DateRange;
+  onDatePress(date: CalendarDate): void;
+  onChangeDatesPress(): void;
+}
+
+export function SeasonBestDays({
+  forecasts,
+  range,
+  onDatePress,
+  onChangeDatesPress,
+}: SeasonBestDaysProps): ReactElement {
+  const [filter, setFilter] = useState<DayFilter>('all');
+  const [rowCount, setRowCount] = useState(PAGE_SIZE);
+  const bestDays = forecasts && rankBestDays(forecasts, range, filter);
+
+  return (
+    <>
+      <View style={styles.header}>
+        <Text role="heading" variant="heading">
+          Best days
+        </Text>
+        <ChipGroup
+          label="Days to rank"
+          options={FILTER_OPTIONS}
+          value={filter}
+          onChange={setFilter}
+        />
+      </View>
+      {bestDays === null && (
+        <Card>
+          <Text color="textMuted" align="center">
+            Ranking your days…
+          </Text>
+        </Card>
+      )}
+      {bestDays?.length === 0 && (
+        <Card>
+          <EmptyState
+            icon="calendar-outline"
+            title={filter === 'weekends' ? 'No good weekend days' : 'No good days'}
+            message="Nothing rates Good or better between these dates. Try a longer season."
+          >
+            <Button
+              label="Change dates"
+              variant="outlined"
+              isCompact
+              onPress={onChangeDatesPress}
+            />
+          </EmptyState>
+        </Card>
+      )}
+      {bestDays !== null && bestDays.length > 0 && (
+        <RowGroup>
+          {bestDays.slice(0, rowCount).map((forecast) => (
+            <BestDayRow key={forecast.date} forecast={forecast} onPress={onDatePress} />
+          ))}
+          {bestDays.length > rowCount && (
+            <Button
+              label="Show more days"
+              variant="text"
+              isCompact
+              onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+            />
+          )}
+        </RowGroup>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+});
