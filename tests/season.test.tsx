@@ -74,7 +74,7 @@ test('shows twelve months with the longest preset', async () => {
   await openCalendar();
   await openSeason();
   await pressButton(/^Season dates/);
-  await pressByRole('radio', /^12\smonths/);
+  await pressByRole('radio', '1 year');
   await pressButton('Done');
   await waitForSeason();
   expect(screen.getAllByLabelText(/^Open \w+ 20\d\d$/)).toHaveLength(12);

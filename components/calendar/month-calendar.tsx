@@ -1,22 +1,19 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card } from '@/components/ui/card';
-import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
-
+import { GridCard } from './grid-card';
 import { MonthHeader } from './month-header';
 import { MonthPager, type MonthPagerProps } from './month-pager';
 import { WeekdayStrip } from './weekday-strip';
 
 interface MonthCalendarProps extends MonthPagerProps {
-  /** The parent's horizontal padding. A narrow window draws over it to keep 44 dp cells. */
+  /** The parent's horizontal padding. */
   parentPadding: number;
 }
 
 /** The month header and the swipeable grid, shared by the Calendar and the date picker. */
 export function MonthCalendar({ parentPadding, ...pagerProps }: MonthCalendarProps): ReactElement {
   const { month, location, selectableRange, onMonthChange } = pagerProps;
-  const isNarrow = useIsNarrowWindow();
   return (
     <>
       <MonthHeader
@@ -25,17 +22,14 @@ export function MonthCalendar({ parentPadding, ...pagerProps }: MonthCalendarPro
         selectableRange={selectableRange}
         onMonthChange={onMonthChange}
       />
-      <Card
-        style={[styles.card, isNarrow && [styles.edgeToEdge, { marginHorizontal: -parentPadding }]]}
-      >
+      <GridCard parentPadding={parentPadding} style={styles.card}>
         <WeekdayStrip />
         <MonthPager {...pagerProps} />
-      </Card>
+      </GridCard>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },
-  edgeToEdge: { borderRadius: 0, borderLeftWidth: 0, borderRightWidth: 0 },
 });

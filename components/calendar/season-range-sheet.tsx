@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/button';
 import { ChipGroup } from '@/components/ui/chip-group';
 import { SelectField } from '@/components/ui/select-field';
 import type { DateRange } from '@/domain/calendar/date-range';
+import { MONTHS_PER_YEAR } from '@/domain/calendar/month';
 import {
   createPresetRange,
   createSeasonRange,
@@ -25,7 +26,7 @@ const LIMIT_LABELS: Record<keyof DateRange, string> = { start: 'First day', end:
 
 const PRESET_OPTIONS = PRESET_MONTH_COUNTS.map((monthCount) => ({
   value: monthCount,
-  label: `${monthCount}\u00A0months`,
+  label: monthCount === MONTHS_PER_YEAR ? '1 year' : `${monthCount} months`,
 }));
 
 interface SeasonRangeSheetProps {

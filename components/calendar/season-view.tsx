@@ -17,6 +17,7 @@ import { useSetting, useUpdateSettings } from '@/hooks/use-settings';
 import { useToday } from '@/hooks/use-system';
 import { spacing } from '@/styles/tokens';
 
+import { GridCard } from './grid-card';
 import { RatingLegend } from './rating-legend';
 import { SeasonBestDays } from './season-best-days';
 import { SeasonProgress } from './season-progress';
@@ -55,7 +56,7 @@ export function SeasonView({ place, onMonthPress, onDatePress }: SeasonViewProps
           <Icon name="create-outline" size={22} />
         </Card>
       </Touchable>
-      <Card style={styles.monthsCard}>
+      <GridCard parentPadding={spacing.lg} style={styles.monthsCard}>
         {isComplete ? (
           <RatingLegend />
         ) : (
@@ -72,7 +73,7 @@ export function SeasonView({ place, onMonthPress, onDatePress }: SeasonViewProps
             />
           ))}
         </View>
-      </Card>
+      </GridCard>
       <SeasonBestDays
         forecasts={isComplete ? forecastsByMonth.flat() : null}
         range={range}
