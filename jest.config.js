@@ -16,6 +16,7 @@ function createProject(platform) {
     moduleNameMapper: {
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      '\\.tiles$': '<rootDir>/tests/support/tile-asset-stub.js',
     },
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],

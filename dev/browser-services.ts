@@ -1,6 +1,8 @@
 import { deviceServices } from '@/services/device/device-services';
 import type { Services } from '@/services/services';
 
+import { browserTiles } from './browser-tiles';
+
 /** The device adapters, except for the calls that react-native-web does not implement. */
 export const browserServices: Services = {
   ...deviceServices,
@@ -13,4 +15,5 @@ export const browserServices: Services = {
       document.documentElement.style.colorScheme = colorScheme ?? 'light dark';
     },
   },
+  tiles: browserTiles,
 };

@@ -62,3 +62,9 @@ test('failWrites=all rejects every write', async () => {
 
   await expect(storage.writeEntries([['settings', '']])).rejects.toThrow('Simulated storage');
 });
+
+test('map=corrupt rejects every tile', async () => {
+  const { tiles } = launchServices('map=corrupt');
+
+  await expect(tiles.loadTile({ zoom: 0, x: 0, y: 0 })).rejects.toThrow('Tile archive');
+});

@@ -5,6 +5,7 @@ import { ENTITLEMENT_KEY } from '@/stores/entitlement-store';
 import { createFailingStorage } from './failing-storage';
 import { FakeConnectivity } from './fake-connectivity';
 import type { FakeOptions } from './fake-options';
+import { FakeTiles } from './fake-tiles';
 import { FakeAds } from './FakeAds';
 import { FakeBilling } from './FakeBilling';
 
@@ -44,5 +45,6 @@ export function createDevServices(baseServices: Services, options: FakeOptions):
       ? new FakeConnectivity(options.network === 'online')
       : connectivity,
     storage: createFailingStorage(storage, options),
+    tiles: options.map ? new FakeTiles(options.map) : baseServices.tiles,
   };
 }

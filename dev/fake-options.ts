@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { ARCHIVE_FAILURES } from './fake-tiles';
 import { BILLING_OUTCOMES, PRODUCTS_OUTCOMES } from './FakeBilling';
 
 const billingOutcomeSchema = z.enum(BILLING_OUTCOMES).default('default');
@@ -23,6 +24,7 @@ const fakeOptionsSchema = z.strictObject({
   restoreDelayMs: delaySchema,
   adsDelayMs: delaySchema,
   network: z.enum(['online', 'offline']).optional(),
+  map: z.enum(ARCHIVE_FAILURES).optional(),
   forgetPurchase: z.stringbool().default(false),
   failReads: keyPrefixSchema,
   failWrites: keyPrefixSchema,

@@ -4,5 +4,6 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [...config.watchFolders, path.resolve(__dirname, '..')];
+config.resolver.assetExts.push('tiles');
 
 module.exports = config;

@@ -39,6 +39,14 @@ const SECTIONS: ArticleSection[] = [
       'Rise and set are for a flat horizon at sea level, as in the US Naval Observatory tables. Hills and trees will shift what you see. First and last light are civil twilight.',
     ],
   },
+  {
+    icon: 'map',
+    title: 'The map',
+    paragraphs: [
+      'The map is built in, so it works with no signal. It is for finding a spot, not for navigation or property lines.',
+      'Lakes © OpenStreetMap contributors, under the Open Database License (openstreetmap.org/copyright). Place names from GeoNames (geonames.org), under CC BY 4.0. Made with Natural Earth. Counties from the US Census Bureau.',
+    ],
+  },
 ];
 
 export function AboutScreen({ navigation }: RootScreenProps<'About'>): ReactElement {

@@ -6,6 +6,7 @@ import type { ConnectivityService } from './connectivity-service';
 import type { LocationService } from './location-service';
 import type { StorageService } from './storage-service';
 import type { SystemService } from './system-service';
+import type { TileService } from './tile-service';
 
 /** Everything that the app needs from the device. An entry point passes it to `registerApp`. */
 export interface Services {
@@ -15,6 +16,7 @@ export interface Services {
   location: LocationService;
   storage: StorageService;
   system: SystemService;
+  tiles: TileService;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

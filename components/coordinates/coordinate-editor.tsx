@@ -7,14 +7,19 @@ import type { CoordinateFormValues } from '@/domain/coordinates/coordinate-form-
 import { spacing } from '@/styles/tokens';
 
 import { CoordinateInput } from './coordinate-input';
-import { useCoordinateFields } from './use-coordinate-fields';
 import { ZoneSuggestionNotice } from './zone-suggestion-notice';
 
+interface CoordinateEditorProps {
+  /** False while the form shows the `ZoneSuggestionNotice` elsewhere. */
+  hasZoneSuggestion?: boolean;
+}
+
 /** Edits the `CoordinateFormValues` of the enclosing `FormProvider`. */
-export function CoordinateEditor(): ReactElement {
+export function CoordinateEditor({
+  hasZoneSuggestion = true,
+}: CoordinateEditorProps): ReactElement {
   const { control, setValue } = useFormContext<CoordinateFormValues>();
   const zone = useWatch({ control, name: 'timeZone' });
-  const { coordinates } = useCoordinateFields();
   const longitudeRef = useRef<TextInput>(null);
 
   function changeZone(nextZone: string): void {
@@ -28,9 +33,7 @@ export function CoordinateEditor(): ReactElement {
         <CoordinateInput axis="longitude" ref={longitudeRef} />
       </View>
       <ZoneField label="Time zone" zone={zone} onChange={changeZone} />
-      {coordinates && (
-        <ZoneSuggestionNotice coordinates={coordinates} zone={zone} onChangeZone={changeZone} />
-      )}
+      {hasZoneSuggestion && <ZoneSuggestionNotice />}
     </View>
   );
 }

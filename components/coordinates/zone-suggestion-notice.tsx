@@ -1,25 +1,21 @@
 import type { ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
 
 import { Notice } from '@/components/ui/notice';
-import type { Coordinates } from '@/domain/location/place';
+import type { CoordinateFormValues } from '@/domain/coordinates/coordinate-form-schema';
 import { formatZoneCity } from '@/domain/time/format-zone';
 import { suggestZone } from '@/domain/time/suggest-zone';
 import { useNow } from '@/hooks/use-system';
 
-interface ZoneSuggestionNoticeProps {
-  coordinates: Coordinates;
-  zone: string;
-  onChangeZone(zone: string): void;
-}
+import { useCoordinateFields } from './use-coordinate-fields';
 
-/** Offers the zone at `coordinates` when its offset differs from that of `zone`. */
-export function ZoneSuggestionNotice({
-  coordinates,
-  zone,
-  onChangeZone,
-}: ZoneSuggestionNoticeProps): ReactElement | null {
+/** Offers the zone at the enclosing form's coordinates when its offset differs from the form's. */
+export function ZoneSuggestionNotice(): ReactElement | null {
   const now = useNow();
-  const suggestion = suggestZone({ ...coordinates, timeZone: zone }, now);
+  const { control, setValue } = useFormContext<CoordinateFormValues>();
+  const zone = useWatch({ control, name: 'timeZone' });
+  const { coordinates } = useCoordinateFields();
+  const suggestion = coordinates && suggestZone({ ...coordinates, timeZone: zone }, now);
   if (!suggestion) return null;
 
   const { isAtSea } = suggestion;
@@ -34,7 +30,7 @@ export function ZoneSuggestionNotice({
       message={`Its clock differs from ${selectedCity} time.`}
       action={{
         label: `Use ${suggestedCity} time`,
-        onPress: () => onChangeZone(suggestion.zone),
+        onPress: () => setValue('timeZone', suggestion.zone, { shouldDirty: true }),
       }}
     />
   );

@@ -1,13 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { FormProvider, useForm, useFormState, useWatch } from 'react-hook-form';
 
 import { CoordinateEditor } from '@/components/coordinates/coordinate-editor';
 import { CoordinateFormatHint } from '@/components/coordinates/coordinate-format-hint';
 import { HemisphereNotice } from '@/components/coordinates/hemisphere-notice';
+import { ZoneSuggestionNotice } from '@/components/coordinates/zone-suggestion-notice';
+import { MapField } from '@/components/map/map-field';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { FormLayout } from '@/components/ui/form-layout';
 import { Notice } from '@/components/ui/notice';
+import { getFieldCoordinates } from '@/domain/coordinates/coordinate-fields';
+import type { Coordinates } from '@/domain/location/place';
 import type { SpotDetails } from '@/domain/spots/spot';
 import {
   createSpotFormValues,
@@ -50,6 +54,14 @@ export function SpotForm({
   });
   const { isDirty } = useFormState({ control: form.control });
   const submit = form.handleSubmit((details) => onSubmit(details));
+  const [pin, setPin] = useState<Coordinates | null>(null);
+  const [latitude, longitude] = useWatch({
+    control: form.control,
+    name: ['latitude', 'longitude'],
+  });
+  const coordinates = getFieldCoordinates({ latitude, longitude });
+  // A pin cannot lack a minus sign, and its zone suggestion must show without scrolling.
+  const isAtPin = pin !== null && pin.lat === coordinates?.lat && pin.lon === coordinates.lon;
 
   useEffect(() => {
     onDirtyChange(isDirty);
@@ -67,14 +79,15 @@ export function SpotForm({
                 message={FAILURE_MESSAGES[failure]}
               />
             )}
-            <HemisphereNotice />
+            {isAtPin ? <ZoneSuggestionNotice /> : <HemisphereNotice />}
             <SaveButton isLoading={isSaving} onPress={submit} />
           </>
         }
       >
         <SpotNameField shouldFocus={initialValue !== null && !initialValue.name} />
         <SpotKindField />
-        <CoordinateEditor />
+        <MapField onPinSelect={setPin} />
+        <CoordinateEditor hasZoneSuggestion={!isAtPin} />
         {initialValue === null && <CoordinateFormatHint />}
         {children}
       </FormLayout>

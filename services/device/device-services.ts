@@ -5,6 +5,7 @@ import { deviceConnectivity } from './device-connectivity';
 import { deviceLocation } from './device-location';
 import { deviceStorage } from './device-storage';
 import { deviceSystem } from './device-system';
+import { deviceTiles } from './device-tiles';
 
 export const deviceServices: Services = {
   ads: deviceAds,
@@ -13,4 +14,5 @@ export const deviceServices: Services = {
   location: deviceLocation,
   storage: deviceStorage,
   system: deviceSystem,
+  tiles: deviceTiles,
 };

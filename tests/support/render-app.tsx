@@ -5,6 +5,7 @@ import { FakeConnectivity } from '@/dev/fake-connectivity';
 import { FakeLocation } from '@/dev/fake-location';
 import { FakeStorage } from '@/dev/fake-storage';
 import { FakeSystem } from '@/dev/fake-system';
+import { FakeTiles } from '@/dev/fake-tiles';
 import { FakeAds } from '@/dev/FakeAds';
 import { FakeBilling } from '@/dev/FakeBilling';
 import type { Entitlement } from '@/domain/entitlement/entitlement';
@@ -23,6 +24,7 @@ export interface FakeServices {
   location: FakeLocation;
   storage: FakeStorage;
   system: FakeSystem;
+  tiles: FakeTiles;
 }
 
 interface RenderAppOptions {
@@ -59,6 +61,7 @@ export async function renderApp({
     location: new FakeLocation(),
     storage: new FakeStorage(),
     system: new FakeSystem({ timeZone: DEVICE_ZONE }),
+    tiles: new FakeTiles(),
     ...services,
   };
   if (settings) {
