@@ -108,11 +108,11 @@ function formatTimes(instants: IsoInstant[], display: TimeDisplay): string {
 /** Returns null on a day with a sunrise or a sunset. */
 function formatPolarSun({ sunrise, sunset, daylightIntervals }: DayForecast): string | null {
   if (sunrise !== null || sunset !== null) return null;
-  return daylightIntervals.length > 0 ? 'Up all day' : 'Down all day';
+  return daylightIntervals.length > 0 ? 'Up all day' : 'Down all\u00A0day';
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm },
   label: { flex: 1 },
-  value: { width: 88 },
+  value: { width: 88, paddingLeft: spacing.sm },
 });

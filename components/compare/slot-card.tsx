@@ -48,7 +48,11 @@ export function SlotCard({ slot, showsZone }: SlotCardProps): ReactElement {
         style={[styles.row, styles.placeRow]}
       >
         <ColumnBadge column={column} />
-        <Text variant="labelStrong" numberOfLines={isNarrow ? 3 : 2} style={styles.text}>
+        <Text
+          variant={isNarrow ? 'footnoteStrong' : 'labelStrong'}
+          numberOfLines={isNarrow ? 3 : 2}
+          style={styles.text}
+        >
           {placeName}
         </Text>
         <Icon name="chevron-down" size={14} color="text" />

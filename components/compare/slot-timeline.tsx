@@ -20,15 +20,20 @@ import { ColumnBadge } from './column-badge';
 export function SlotTimeline({ slot }: { slot: CompareSlot }): ReactElement {
   const { column, place, date, display, forecast } = slot;
   const periodSheet = useModal<PeriodSelection>();
+  const titleSegments = forecast
+    ? formatDaylightMajors(forecast, display)
+    : [formatSkippedDate(date, display.zone)];
   return (
     <View testID={`slot-timeline-${column}`} style={styles.container}>
       <View style={styles.heading}>
         <ColumnBadge column={column} />
-        <Text variant="footnoteStrong" style={styles.title}>
-          {forecast
-            ? formatDaylightMajors(forecast, display)
-            : formatSkippedDate(date, display.zone)}
-        </Text>
+        <View accessible style={styles.title}>
+          {titleSegments.map((segment) => (
+            <Text key={segment} variant="footnoteStrong">
+              {segment}
+            </Text>
+          ))}
+        </View>
         {forecast && <RatingStars rating={forecast.rating} size={13} />}
       </View>
       {forecast && (
@@ -45,17 +50,17 @@ export function SlotTimeline({ slot }: { slot: CompareSlot }): ReactElement {
   );
 }
 
-function formatDaylightMajors(forecast: DayForecast, display: TimeDisplay): string {
-  // No-break spaces keep each range on one line.
-  const ranges = getDaylightMajors(forecast).map((period) =>
-    formatTimeRange(period, display).replaceAll(' ', '\u00A0'),
+/** Returns segments that wrap as units, so that a time range stays on one line. */
+function formatDaylightMajors(forecast: DayForecast, display: TimeDisplay): string[] {
+  const ranges = getDaylightMajors(forecast).map((period, index) =>
+    index === 0 ? formatTimeRange(period, display) : `and ${formatTimeRange(period, display)}`,
   );
-  if (ranges.length === 0) return 'No daylight major';
-  return `Daylight ${ranges.length === 1 ? 'major' : 'majors'} ${ranges.join(' and ')}`;
+  if (ranges.length === 0) return ['No daylight major'];
+  return [ranges.length === 1 ? 'Daylight major' : 'Daylight majors', ...ranges];
 }
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2 },
-  title: { flex: 1 },
+  title: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 3 },
 });
