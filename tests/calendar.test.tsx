@@ -5,6 +5,7 @@ import { FakeSystem } from '@/dev/fake-system';
 import { getMonthIndex } from '@/domain/calendar/month';
 import { findCachedMonth } from '@/domain/calendar/month-forecasts';
 import { createPlace } from '@/domain/location/place';
+import { lightTheme } from '@/styles/themes';
 
 import { getBestDayTitles, getRatedDayCells, openCalendar } from './support/calendar-interactions';
 import { createSubscription } from './support/entitlement-fixtures';
@@ -118,4 +119,24 @@ test('opens the Day view of a tapped day', async () => {
   await openCalendar();
   await pressButton(/^Monday, November 15/);
   expect(screen.getByText('Compare this day')).toBeOnTheScreen();
+});
+
+describe('the date picker of a free user', () => {
+  beforeEach(async () => {
+    await renderApp({ settings: { activePlace: DEFAULT_PLACE } });
+    await pressByRole('tab', 'Compare');
+    await pressButton(/^Date B/);
+  });
+
+  test('rates only today and tomorrow', () => {
+    expect(getRatedDayCells()).toHaveLength(2);
+  });
+
+  test('gives locked days of different ratings the same color', () => {
+    for (const label of ['Sunday, November 14, needs Pro', 'Thursday, November 18, needs Pro']) {
+      expect(screen.getByLabelText(label)).toHaveStyle({
+        backgroundColor: lightTheme.colors.surfaceVariant,
+      });
+    }
+  });
 });

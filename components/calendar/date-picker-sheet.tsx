@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { BottomSheet } from '@/components/ui/bottom-sheet';
-import { getMonthIndex } from '@/domain/calendar/month';
+import { getMonthIndex, type MonthIndex } from '@/domain/calendar/month';
 import type { ZonedCoordinates } from '@/domain/location/place';
 import { clampDate, MAX_DATE, MIN_DATE } from '@/domain/time/calendar-date';
 import type { CalendarDate } from '@/domain/time/types';
@@ -53,7 +53,7 @@ function DatePicker({
 }: DatePickerProps): ReactElement {
   const { system } = useServices();
   const location = useForecastLocation(place);
-  const [browsedMonth, setBrowsedMonth] = useState<number>();
+  const [browsedMonth, setBrowsedMonth] = useState<MonthIndex>();
   return (
     <MonthCalendar
       location={location}

@@ -4,7 +4,13 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { containsDate, type DateRange } from '@/domain/calendar/date-range';
-import { getMonthStart, listWeekdays, listWeeks, type MonthIndex } from '@/domain/calendar/month';
+import {
+  countWeeks,
+  getMonthStart,
+  listWeekdays,
+  listWeeks,
+  type MonthIndex,
+} from '@/domain/calendar/month';
 import type { DayForecast, Rating } from '@/domain/forecast/types';
 import { getDayOfMonth } from '@/domain/time/calendar-date';
 import { formatLongMonth, formatShortWeekday } from '@/domain/time/format-date';
@@ -31,8 +37,8 @@ export function SmallMonth({ month, range, forecasts, onPress }: SmallMonthProps
   const styles = useStyles();
   const { firstWeekday } = useRegionalSettings();
   const title = formatLongMonth(getMonthStart(month));
-  const weeks = listWeeks(month, firstWeekday);
-  const height = WEEKDAY_ROW_HEIGHT + weeks.length * (RATING_TILE_HEIGHT + TILE_GAP);
+  const weekCount = countWeeks(month, firstWeekday);
+  const height = WEEKDAY_ROW_HEIGHT + weekCount * (RATING_TILE_HEIGHT + TILE_GAP);
 
   function getRating(date: CalendarDate | null): Rating | null {
     if (date === null || !containsDate(range, date)) return null;
@@ -58,7 +64,7 @@ export function SmallMonth({ month, range, forecasts, onPress }: SmallMonthProps
               </Text>
             ))}
           </View>
-          {weeks.map((week, row) => (
+          {listWeeks(month, firstWeekday).map((week, row) => (
             <View key={row} style={styles.row}>
               {week.map((date, column) => (
                 <RatingTile

@@ -1,4 +1,4 @@
-import { addDays, getWeekday } from '@/domain/time/calendar-date';
+import { addDays, getDayOfMonth, getWeekday } from '@/domain/time/calendar-date';
 import type { CalendarDate } from '@/domain/time/types';
 
 import { listDates, type DateRange } from './date-range';
@@ -53,12 +53,20 @@ export function listWeekdays(firstWeekday: number): number[] {
   );
 }
 
+function getFirstColumn(month: MonthIndex, firstWeekday: number): number {
+  return listWeekdays(firstWeekday).indexOf(getWeekday(getMonthStart(month)));
+}
+
+export function countWeeks(month: MonthIndex, firstWeekday: number): number {
+  const dayCount = getDayOfMonth(getMonthRange(month).end);
+  return Math.ceil((getFirstColumn(month, firstWeekday) + dayCount) / DAYS_PER_WEEK);
+}
+
 /** Returns 4 to 6 rows of 7 cells. A cell outside `month` is null. */
 export function listWeeks(month: MonthIndex, firstWeekday: number): (CalendarDate | null)[][] {
   const dates = listDates(getMonthRange(month));
-  const firstColumn = listWeekdays(firstWeekday).indexOf(getWeekday(getMonthStart(month)));
-  const rowCount = Math.ceil((firstColumn + dates.length) / DAYS_PER_WEEK);
-  return Array.from({ length: rowCount }, (_, row) =>
+  const firstColumn = getFirstColumn(month, firstWeekday);
+  return Array.from({ length: countWeeks(month, firstWeekday) }, (_, row) =>
     Array.from(
       { length: DAYS_PER_WEEK },
       (_, column) => dates[row * DAYS_PER_WEEK + column - firstColumn] ?? null,

@@ -86,8 +86,9 @@ captureState('season-filling-in', async ({ page, openApp }) => {
   await openMonth(page);
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
   await page.getByRole('radio', { name: 'Season' }).dispatchEvent('click');
-  // Each step lets the scheduler complete one month.
-  while (!(await page.getByText('Rating month 4 of 12').isVisible())) await page.clock.runFor(1);
+  // Each step lets the scheduler run one batch.
+  while (!(await page.getByText('Rating month 4 of 12').isVisible()))
+    await page.clock.fastForward(200);
   await expect(page.getByRole('progressbar')).toBeVisible();
 });
 
