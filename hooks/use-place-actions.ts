@@ -55,7 +55,7 @@ export function usePlaceActions(
     openSpotForm({ lat, lon, timeZone }) {
       currentLocation.cancel();
       onDismiss?.();
-      navigation.navigate('SpotForm', { coordinates: { lat, lon, timeZone } });
+      navigation.navigate('SpotForm', { coordinates: { lat, lon, timeZone }, target });
     },
     dismiss() {
       currentLocation.cancel();

@@ -14,9 +14,7 @@ export type SpotSaveFailure = 'readFailed' | 'writeFailed';
 interface SpotSavingOptions {
   /** Null for a new spot. */
   existingSpot: Spot | null;
-  /** Makes the saved spot the active place. */
-  shouldActivate: boolean;
-  onSaved(): void;
+  onSaved(spot: Spot): void;
 }
 
 interface SpotSaving {
@@ -26,11 +24,7 @@ interface SpotSaving {
 }
 
 /** Saves one form's spot, once. A new spot is subject to the free limit; an edit never is. */
-export function useSpotSaving({
-  existingSpot,
-  shouldActivate,
-  onSaved,
-}: SpotSavingOptions): SpotSaving {
+export function useSpotSaving({ existingSpot, onSaved }: SpotSavingOptions): SpotSaving {
   const { system } = useServices();
   const { settings, spots } = useStores();
   const runGated = useProGate();
@@ -55,9 +49,9 @@ export function useSpotSaving({
     }
     // The active place keeps a copy of the coordinates, for a launch that cannot read its spot.
     const isActive = settings.getState().value.activePlace?.spotId === spot.id;
-    if (shouldActivate || isActive) updateSettings({ activePlace: createSpotPlace(spot) });
+    if (isActive) updateSettings({ activePlace: createSpotPlace(spot) });
     showToast('Spot saved');
-    onSaved();
+    onSaved(spot);
   }
 
   async function saveSpot(details: SpotDetails): Promise<void> {

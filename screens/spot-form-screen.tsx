@@ -5,18 +5,21 @@ import { SpotForm } from '@/components/spots/spot-form';
 import { Button } from '@/components/ui/button';
 import { DiscardDialog } from '@/components/ui/discard-dialog';
 import { Screen } from '@/components/ui/screen';
+import { createSpotPlace } from '@/domain/location/resolve-place';
 import { findSpot } from '@/domain/spots/spot-index';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { usePlaceTarget } from '@/hooks/use-place-target';
 import { useSpotDeletion } from '@/hooks/use-spot-deletion';
 import { useSpotSaving } from '@/hooks/use-spot-saving';
 import { useStores } from '@/hooks/use-stores';
 import type { RootScreenProps } from '@/types/navigation';
 
 export function SpotFormScreen({ navigation, route }: RootScreenProps<'SpotForm'>): ReactElement {
-  const { spotId = null, coordinates = null } = route.params;
+  const { spotId = null, coordinates = null, target } = route.params;
   const { spots } = useStores();
   // Read once, so that a deletion does not turn the closing screen into a new spot's form.
   const [existingSpot] = useState(() => findSpot(spots.getState().index, spotId));
+  const { setPlace } = usePlaceTarget(target ?? 'active');
   const [isDirty, setIsDirty] = useState(false);
   const discardGuard = useDiscardGuard(isDirty);
 
@@ -29,8 +32,10 @@ export function SpotFormScreen({ navigation, route }: RootScreenProps<'SpotForm'
   const deletion = useSpotDeletion(closeForm);
   const { isSaving, failure, saveSpot } = useSpotSaving({
     existingSpot,
-    shouldActivate: coordinates !== null,
-    onSaved: closeForm,
+    onSaved(spot) {
+      if (target) setPlace(createSpotPlace(spot));
+      closeForm();
+    },
   });
 
   return (

@@ -229,3 +229,15 @@ test('a date that the zone skipped has no forecast', async () => {
   expect(screen.getByText('Dec 30, 2011 did not exist in Apia')).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Sunrise, A .*, B –$/)).toBeOnTheScreen();
 });
+
+test("saving a column's place does not change the active place", async () => {
+  await openCompare({ entitlement: LIFETIME_ENTITLEMENT });
+  await pressButton(/^Place B/);
+  await pressButton('Save this place');
+  await enterText('Name', 'Pine Lake');
+  await pressButton('Save');
+  expect(screen.getByRole('button', { name: /^Place B.*Pine Lake/ })).toBeOnTheScreen();
+  await pressByRole('tab', 'Today');
+
+  expect(screen.getByLabelText(ACTIVE_PLACE_CHIP)).toBeOnTheScreen();
+});

@@ -22,8 +22,8 @@ export type RootStackParamList = {
   Welcome: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   CoordinateEntry: { target: PlaceTarget; locationRefusal?: LocationRefusal };
-  /** `spotId` edits a spot; `coordinates` prefills a new one. */
-  SpotForm: { spotId?: string; coordinates?: ZonedCoordinates };
+  /** `spotId` edits a spot; `coordinates` prefills a new one, which `target` then shows. */
+  SpotForm: { spotId?: string; coordinates?: ZonedCoordinates; target?: PlaceTarget };
   /** Shows `place`, or else the active place. */
   Day: { date: CalendarDate; place?: Place };
   Paywall: { blockedAction?: GatedAction['type'] };

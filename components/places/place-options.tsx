@@ -23,16 +23,10 @@ import { PlaceSources } from './place-sources';
 interface PlaceOptionsProps {
   selectedPlace: Place;
   actions: PlaceActions;
-  /** The spot form makes a prefilled spot the active place, which only some pickers may do. */
-  canSavePlace: boolean;
 }
 
 /** The body of the place picker. A query hides all but the spots, to leave room for a keyboard. */
-export function PlaceOptions({
-  selectedPlace,
-  actions,
-  canSavePlace,
-}: PlaceOptionsProps): ReactElement {
+export function PlaceOptions({ selectedPlace, actions }: PlaceOptionsProps): ReactElement {
   const { loadStatus, spotCount, isListLong } = useSpotSummary();
   const { spots, query, appliedQuery, setQuery } = useSpotFilter();
   const isFiltering = appliedQuery !== '';
@@ -76,7 +70,7 @@ export function PlaceOptions({
         )}
         alwaysBounceVertical={false}
       />
-      {canSavePlace && selectedPlace.type !== 'spot' && !isFiltering && (
+      {selectedPlace.type !== 'spot' && !isFiltering && (
         <Button
           label="Save this place"
           icon="bookmark-outline"

@@ -31,11 +31,7 @@ export function PlacePickerSheet({
       layout={isListLong ? 'fullHeightList' : 'list'}
       onClose={actions.dismiss}
     >
-      <PlaceOptions
-        selectedPlace={selectedPlace}
-        actions={actions}
-        canSavePlace={target === 'active'}
-      />
+      <PlaceOptions selectedPlace={selectedPlace} actions={actions} />
     </BottomSheet>
   );
 }
