@@ -54,7 +54,6 @@ export function useMapCamera({ initialCamera, viewport, onTap }: MapCameraOption
   };
 
   const pan = Gesture.Pan()
-    .withTestId('map-pan')
     .averageTouches(true)
     .minDistance(TAP_TOLERANCE)
     .onChange(({ changeX, changeY }) => {
@@ -73,7 +72,6 @@ export function useMapCamera({ initialCamera, viewport, onTap }: MapCameraOption
     .onEnd(settleCamera);
 
   const doubleTap = Gesture.Tap()
-    .withTestId('map-double-tap')
     .runOnJS(true)
     .numberOfTaps(2)
     .maxDelay(DOUBLE_TAP_DELAY_MS)

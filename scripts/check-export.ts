@@ -1,7 +1,8 @@
 // Fails when the iOS or Android bundle of `expo export --source-maps` contains a module from dev/,
 // or when its map archives are not separate asset files.
 // Usage: tsx scripts/check-export.ts <output directory> [Expo project directory]
-import { readFileSync, statSync } from 'node:fs';
+import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { listArchiveNames } from '@/domain/map/tile-archive';
@@ -14,7 +15,7 @@ const REQUIRED_MODULE = path.join('navigation', 'register-app.tsx');
 type Platform = (typeof PLATFORMS)[number];
 
 interface ExportMetadata {
-  fileMetadata: Record<Platform, { bundle: string; assets: { path: string; ext: string }[] }>;
+  fileMetadata: Record<Platform, { bundle: string; assets: { path: string }[] }>;
 }
 
 const [outputDirectory = 'dist', projectDirectory = '.'] = process.argv.slice(2);
@@ -33,27 +34,22 @@ function listModules(platform: Platform): string[] {
     .map((source) => path.relative(REPOSITORY_DIRECTORY, path.join(projectDirectory, source)));
 }
 
-/** Metro emits an asset file instead of inlining the contents, so the files prove the exclusion. */
-function checkMapArchives(platform: Platform): void {
+/** The export names an asset file by the MD5 hash of its contents, so equal archives share one. */
+function listMissingArchives(platform: Platform): string[] {
   const { fileMetadata } = readOutputFile<ExportMetadata>('metadata.json');
-  const archives = fileMetadata[platform].assets.filter(({ ext }) => ext === 'tiles');
-  const expectedCount = listArchiveNames().length;
-  if (archives.length !== expectedCount) {
-    throw new Error(
-      `The ${platform} export has ${archives.length} map archive assets, expected ${expectedCount}.`,
-    );
-  }
-  const byteCount = archives.reduce(
-    (sum, archive) => sum + statSync(path.join(outputDirectory, archive.path)).size,
-    0,
-  );
-  console.log(
-    `The ${platform} export has ${expectedCount} map archive assets, ${byteCount} bytes.`,
-  );
+  const assetHashes = fileMetadata[platform].assets.map((asset) => path.basename(asset.path));
+  return listArchiveNames().filter((name) => {
+    const bytes = readFileSync(path.join(REPOSITORY_DIRECTORY, 'assets', 'map', `${name}.tiles`));
+    return !assetHashes.includes(createHash('md5').update(bytes).digest('hex'));
+  });
 }
 
 for (const platform of PLATFORMS) {
-  checkMapArchives(platform);
+  const missingArchives = listMissingArchives(platform);
+  if (missingArchives.length > 0) {
+    throw new Error(`The ${platform} export has no asset file for: ${missingArchives.join(', ')}`);
+  }
+
   const modules = listModules(platform);
   if (!modules.includes(REQUIRED_MODULE)) {
     throw new Error(

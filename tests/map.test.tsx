@@ -88,6 +88,23 @@ test('a confirmed tap fills the coordinates', async () => {
   expect(screen.getByLabelText('Longitude')).toHaveDisplayValue(/^92\.2968[78]$/);
 });
 
+test('a pinch zooms about its focal point', async () => {
+  await openForm();
+  await openPicker();
+  const focalPoint = { focalX: 195 + 128, focalY: 300 };
+
+  await performAction(() =>
+    fireGestureHandler(
+      getByGestureTestId('map-pinch'),
+      [1, 1, 2].map((scale) => ({ ...focalPoint, scale })),
+    ),
+  );
+  await pressButton('Pin the center');
+
+  // The center moves halfway to the focal point, which is 360 / 1024 degrees east.
+  expect(screen.getByText('45° N, 92.64844° W')).toBeOnTheScreen();
+});
+
 test('Cancel discards a dropped pin', async () => {
   await openForm();
   await openPicker();

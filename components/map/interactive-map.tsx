@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { Button } from '@/components/ui/button';
@@ -18,8 +18,8 @@ import { MAX_VIEW_ZOOM } from '@/domain/map/tile';
 import { useMapCamera } from '@/hooks/use-map-camera';
 import { useMapFrame } from '@/hooks/use-map-frame';
 import { useMapObstacles } from '@/hooks/use-map-layout';
-import { useTheme } from '@/hooks/use-theme';
-import { spacing } from '@/styles/tokens';
+import { createThemedStyles, useTheme } from '@/hooks/use-theme';
+import { radii, spacing } from '@/styles/tokens';
 
 import { MapAttribution } from './map-attribution';
 import { MapScaleBar } from './map-scale-bar';
@@ -40,6 +40,7 @@ const CANVAS_SCALE = 1.6;
 /** Fills a parent of the size `viewport`. */
 export function InteractiveMap(props: InteractiveMapProps): ReactElement {
   const { viewport, initialCenter, pin, onDropPin, onError } = props;
+  const styles = useStyles();
   const { colors } = useTheme();
   const [obstacles, measureObstacle] = useMapObstacles();
   const { liveCamera, settledCamera, gesture, zoomBy } = useMapCamera({
@@ -67,7 +68,9 @@ export function InteractiveMap(props: InteractiveMapProps): ReactElement {
                 obstacles={obstacles}
                 pinPoint={pin && projectCoordinates(pin)}
               />
-              <Icon name="add" size={22} color="text" />
+              <View onLayout={(event) => measureObstacle('crosshair', event)}>
+                <Icon name="add" size={22} color="text" />
+              </View>
             </>
           ) : (
             <ActivityIndicator aria-hidden color={colors.primary} />
@@ -79,14 +82,12 @@ export function InteractiveMap(props: InteractiveMapProps): ReactElement {
         <IconButton
           icon="add"
           label="Zoom in"
-          variant="outlined"
           isDisabled={settledCamera.zoom >= MAX_VIEW_ZOOM}
           onPress={() => zoomBy(1, centerPoint)}
         />
         <IconButton
           icon="remove"
           label="Zoom out"
-          variant="outlined"
           isDisabled={settledCamera.zoom <= getMinZoom(viewport)}
           onPress={() => zoomBy(-1, centerPoint)}
         />
@@ -105,8 +106,16 @@ export function InteractiveMap(props: InteractiveMapProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   surface: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  zoomButtons: { position: 'absolute', right: spacing.md, bottom: spacing.xxl, gap: spacing.sm },
+  zoomButtons: {
+    position: 'absolute',
+    right: spacing.md,
+    bottom: spacing.xxl,
+    borderRadius: radii.full,
+    borderWidth: 1.5,
+    borderColor: colors.primary,
+    backgroundColor: colors.surface,
+  },
   centerButton: { position: 'absolute', left: spacing.md, bottom: spacing.xxl, maxWidth: '75%' },
-});
+}));

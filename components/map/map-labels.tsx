@@ -34,6 +34,14 @@ export function MapLabels({ labels }: { labels: PlacedLabel[] }): ReactElement {
   );
 }
 
+/** `textBounds` is wider than the text, so a name beside its dot is aligned toward the dot. */
+function getHorizontalAlignment({ textBounds, dot }: PlacedLabel): TextProps {
+  const right = textBounds.x + textBounds.width;
+  if (dot && dot.x < textBounds.x) return { x: textBounds.x + DOT_RADIUS, textAnchor: 'start' };
+  if (dot && dot.x > right) return { x: right - DOT_RADIUS, textAnchor: 'end' };
+  return { x: textBounds.x + textBounds.width / 2, textAnchor: 'middle' };
+}
+
 /** Draws the text twice, since react-native-svg has no `paint-order` to put the halo behind. */
 function MapLabel({ label }: { label: PlacedLabel }): ReactElement {
   const colors = useMapColors();
@@ -41,9 +49,8 @@ function MapLabel({ label }: { label: PlacedLabel }): ReactElement {
   const { color, ...font } = LABEL_STYLES[kind];
   const textProps: TextProps = {
     ...font,
-    x: textBounds.x + textBounds.width / 2,
+    ...getHorizontalAlignment(label),
     y: textBounds.y + textBounds.height * BASELINE_RATIO,
-    textAnchor: 'middle',
     fontFamily: 'System',
     fontSize: LABEL_FONT_SIZES[kind],
   };

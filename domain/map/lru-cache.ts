@@ -9,10 +9,8 @@ export class LruCache<Value> {
     const value = this.values.get(key) ?? createValue();
     this.values.delete(key);
     this.values.set(key, value);
-    if (this.values.size > this.capacity) {
-      const [oldestKey] = [...this.values.keys()];
-      this.values.delete(oldestKey);
-    }
+    const oldestKey = this.values.keys().next().value;
+    if (this.values.size > this.capacity && oldestKey !== undefined) this.delete(oldestKey);
     return value;
   }
 
