@@ -2,7 +2,7 @@ import { getDayForecast } from '@/domain/forecast/forecast-cache';
 import type { DayForecast, ForecastQuery } from '@/domain/forecast/types';
 
 /** A batch starts no forecast after this time, so that it ends well within a 16 ms frame. */
-export const BATCH_BUDGET_MS = 6;
+export const BATCH_BUDGET_MS = 5;
 
 interface Job {
   queries: ForecastQuery[];
