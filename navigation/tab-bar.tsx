@@ -3,7 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -43,6 +43,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       style={[styles.frame, isNarrow && styles.narrowFrame, { paddingBottom }]}
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
     >
+      <View style={styles.backdrop} />
       <View role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => {
           const isSelected = index === state.index;
@@ -77,15 +78,25 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
+    left: 0,
+    right: 0,
     bottom: 0,
+    paddingHorizontal: spacing.lg,
     pointerEvents: 'box-none',
   },
-  narrowFrame: { left: spacing.xs, right: spacing.xs },
+  narrowFrame: { paddingHorizontal: spacing.xs },
+  // Fades out the content that scrolls under the bar, from the bar's vertical center.
+  backdrop: {
+    ...StyleSheet.absoluteFill,
+    top: '40%',
+    backgroundColor: colors.background,
+    boxShadow: `0 -12px 20px 12px ${colors.background}`,
+  },
   bar: {
     flexDirection: 'row',
-    padding: spacing.xs + 2,
+    padding: spacing.xs + 1,
+    borderWidth: 1,
+    borderColor: colors.headerControl,
     borderRadius: radii.full,
     backgroundColor: colors.header,
     boxShadow: shadows.floating,
