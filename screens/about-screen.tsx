@@ -44,7 +44,7 @@ const SECTIONS: ArticleSection[] = [
     title: 'The map',
     paragraphs: [
       'The map is built in, so it works with no signal. It is for finding a spot, not for navigation or property lines.',
-      'Lakes © OpenStreetMap contributors, under the Open Database License (openstreetmap.org/copyright). Place names from GeoNames (geonames.org), under CC BY 4.0. Made with Natural Earth. Counties from the US Census Bureau.',
+      'Coasts, lakes and rivers © OpenStreetMap contributors, under the Open Database License (opendatacommons.org/licenses/odbl). Place names from GeoNames (geonames.org), under CC BY 4.0. Made with Natural Earth. Counties from the US Census Bureau.',
     ],
   },
 ];

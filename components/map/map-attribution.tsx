@@ -11,7 +11,7 @@ export function MapAttribution({ onLayout }: Pick<ViewProps, 'onLayout'>): React
   return (
     <View onLayout={onLayout} style={styles.attribution}>
       <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.2} style={styles.text}>
-        © OpenStreetMap · GeoNames
+        © OpenStreetMap contributors · GeoNames
       </Text>
     </View>
   );

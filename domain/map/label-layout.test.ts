@@ -69,3 +69,11 @@ test('a town at the left edge is named on its right', () => {
 
   expect(label.textBounds.x).toBeGreaterThan(12);
 });
+
+test("a lake's name moves beside a pin that covers its anchor", () => {
+  const pinBounds = { x: 136, y: 125, width: 28, height: 50 };
+
+  const labels = placeLabels(createFrame([{ ...TOWN, kind: 'lake' }]), [pinBounds]);
+
+  expect(labels).toHaveLength(1);
+});

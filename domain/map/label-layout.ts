@@ -34,6 +34,8 @@ const POINT_KINDS: readonly LabelKind[] = ['city', 'town'];
 const GLYPH_WIDTHS = { uppercase: 0.72, mixedCase: 0.6 };
 const LINE_HEIGHT = 1.2;
 const DOT_CLEARANCE = 4;
+/** Lets a lake's name stand beside a pin on that lake. */
+const LAKE_CLEARANCE = 24;
 const LABEL_GAP = 6;
 const EDGE_MARGIN = 4;
 
@@ -52,7 +54,7 @@ export function placeLabels(frame: MapFrame, obstacles: readonly Rectangle[]): P
     const glyphWidth = isUppercase ? GLYPH_WIDTHS.uppercase : GLYPH_WIDTHS.mixedCase;
     const fontSize = LABEL_FONT_SIZES[kind];
     const size = { width: text.length * glyphWidth * fontSize, height: LINE_HEIGHT * fontSize };
-    const textBounds = listPositions({ x, y }, size, isPoint).find(isFree);
+    const textBounds = listPositions({ x, y }, size, kind).find(isFree);
     if (!textBounds || (isPoint && !isFree(dotBounds))) continue;
 
     placedLabels.push({ key, kind, text, textBounds, dot: isPoint ? { x, y } : null });
@@ -80,14 +82,17 @@ function listCandidates({ camera, viewport, tiles }: MapFrame): LabelCandidate[]
 }
 
 /** Returns the possible bounds of a text of `size`, in order of preference. */
-function listPositions({ x, y }: Point, size: Size, isPoint: boolean): Rectangle[] {
+function listPositions({ x, y }: Point, size: Size, kind: LabelKind): Rectangle[] {
   const centered = { x: x - size.width / 2, y: y - size.height / 2, ...size };
   const above = { ...centered, y: y - size.height - DOT_CLEARANCE };
   const below = { ...centered, y: y + DOT_CLEARANCE };
-  if (!isPoint) return [centered, below, above, { ...below, y: below.y + size.height }];
-  const right = { ...centered, x: x + DOT_CLEARANCE };
-  const left = { ...centered, x: x - size.width - DOT_CLEARANCE };
-  return [above, below, right, left];
+  const listSides = (clearance: number): Rectangle[] => [
+    { ...centered, x: x + clearance },
+    { ...centered, x: x - size.width - clearance },
+  ];
+  if (POINT_KINDS.includes(kind)) return [above, below, ...listSides(DOT_CLEARANCE)];
+  const areaPositions = [centered, below, above, { ...below, y: below.y + size.height }];
+  return kind === 'lake' ? [...areaPositions, ...listSides(LAKE_CLEARANCE)] : areaPositions;
 }
 
 function expandRectangle({ x, y, width, height }: Rectangle, margin: number): Rectangle {

@@ -92,6 +92,29 @@ test('a pinch zooms in', async ({ page, openApp }) => {
   await expect(getPicker(page).getByTestId(/^map-canvas-zoom-(9|10|11)$/)).toBeAttached();
 });
 
+test('the redraw after a drag leaves the map in position', async ({ page, openApp }) => {
+  await openApp({ settings });
+  await openNewSpotForm(page);
+  await enterCoordinates(page, MILLE_LACS);
+  await openPicker(page);
+  const tile = getPicker(page).locator('g[transform]').first();
+  const initialTransform = String(await tile.getAttribute('transform'));
+  const countyName = getPicker(page).getByText('KANABEC').last();
+  const { x, y } = await getPinTip(page);
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x - 30, y - 30, { steps: 10 });
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+  const draggedCenter = await getCenter(countyName);
+  await page.mouse.up();
+  await expect(tile).not.toHaveAttribute('transform', initialTransform);
+
+  expect(await getCenter(countyName)).toEqual({
+    x: expect.closeTo(draggedCenter.x, 0),
+    y: expect.closeTo(draggedCenter.y, 0),
+  });
+});
+
 test('the map continues across the date line', async ({ page, openApp }) => {
   await openApp({ settings });
   await openNewSpotForm(page);
