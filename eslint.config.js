@@ -108,6 +108,15 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    // The generator's packages are installed separately; its own type check resolves them.
+    files: ['scripts/map-tiles/**'],
+    rules: { 'import/no-unresolved': 'off' },
+  },
+  {
+    files: ['assets/map/index.ts'],
+    rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.tiles$'] }] },
+  },
   restrictImports(APP_FILES, [ICON_INDEX_IMPORT, DAYJS_IMPORT]),
   restrictImports(['domain/**'], [FRAMEWORK_IMPORT, DAYJS_IMPORT]),
   restrictImports(['domain/time/**'], [FRAMEWORK_IMPORT]),

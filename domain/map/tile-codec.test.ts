@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { TileLabel } from './tile';
 import { decodeTile, encodeTile, type TileShape } from './tile-codec';
