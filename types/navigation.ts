@@ -27,6 +27,8 @@ export type RootStackParamList = {
   /** Shows `place`, or else the active place. */
   Day: { date: CalendarDate; place?: Place };
   Paywall: { blockedAction?: GatedAction['type'] };
+  SpotImport: undefined;
+  Reminders: undefined;
   About: undefined;
   Terms: undefined;
   Privacy: undefined;

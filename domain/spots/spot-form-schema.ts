@@ -6,6 +6,7 @@ import {
 } from '@/domain/coordinates/coordinate-form-schema';
 import type { ZonedCoordinates } from '@/domain/location/place';
 
+import { shootingHoursSchema } from './shooting-hours';
 import { SPOT_KINDS, type SpotDetails } from './spot';
 import { parseSpotName } from './spot-name';
 
@@ -18,7 +19,11 @@ const nameSchema = z.string().transform((text, context) => {
 
 /** Converts form values to `SpotDetails`. */
 export const spotFormSchema = coordinateFormSchema.and(
-  z.object({ name: nameSchema, kind: z.enum(SPOT_KINDS) }),
+  z.object({
+    name: nameSchema,
+    kind: z.enum(SPOT_KINDS),
+    shootingHours: shootingHoursSchema.nullable(),
+  }),
 );
 
 export type SpotFormValues = z.input<typeof spotFormSchema>;
@@ -31,5 +36,6 @@ export function createSpotFormValues(draft: SpotDraft | null, deviceZone: string
     ...createCoordinateFormValues(draft, deviceZone),
     name: draft?.name ?? '',
     kind: draft?.kind ?? 'hunting',
+    shootingHours: draft?.shootingHours ?? null,
   };
 }

@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { zonedCoordinatesSchema } from '@/domain/location/place';
 import { toIsoInstant } from '@/domain/time/instant';
 
+import { shootingHoursSchema } from './shooting-hours';
+
 export const SPOT_KINDS = ['hunting', 'fishing'] as const;
 export type SpotKind = (typeof SPOT_KINDS)[number];
 
@@ -11,6 +13,8 @@ export const spotSchema = zonedCoordinatesSchema.extend({
   id: z.string().min(1),
   name: z.string().min(1),
   kind: z.enum(SPOT_KINDS),
+  /** Null until the user sets them, and always for a fishing spot. */
+  shootingHours: shootingHoursSchema.nullable(),
   createdAt: z.iso.datetime(),
   updatedAt: z.iso.datetime(),
 });

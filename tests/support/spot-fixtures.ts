@@ -9,7 +9,7 @@ const NAME_PREFIXES = ['Oak Ridge', 'Cedar Creek', 'Bass Point', 'Étang Noir', 
 
 export function createTestSpot(id: string, overrides: Partial<SpotDetails> = {}): Spot {
   const details = { name: id, kind: 'hunting', lat: 45, lon: -93, timeZone: DEVICE_ZONE } as const;
-  return createSpot(id, { ...details, ...overrides }, CREATED_AT);
+  return createSpot(id, { ...details, shootingHours: null, ...overrides }, CREATED_AT);
 }
 
 export const OAK_RIDGE = createTestSpot('oak-ridge', { name: 'Oak Ridge stand' });
