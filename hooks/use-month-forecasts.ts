@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 import { scheduleForecasts } from '@/domain/calendar/forecast-scheduler';
 import type { MonthIndex } from '@/domain/calendar/month';
@@ -24,7 +24,8 @@ export function useMonthForecasts(
   useEffect(() => {
     if (!isPending) return;
     return scheduleForecasts(listMonthQueries({ lat, lon, zone }, month), (results) =>
-      setComputed({ key, forecasts: results }),
+      // A transition lets a tap interrupt the render of the month's cells.
+      startTransition(() => setComputed({ key, forecasts: results })),
     );
   }, [isPending, key, lat, lon, zone, month]);
 

@@ -47,7 +47,7 @@ export function CompareScreen(): ReactElement {
       <ScrollContent>
         <View style={styles.columns}>
           {slots.map((slot) => (
-            <SlotCard key={slot.column} slot={slot} showsZone={!hasSharedZone} />
+            <SlotCard key={slot.column} slot={slot} shouldShowZone={!hasSharedZone} />
           ))}
         </View>
         <UnknownZoneNotice unknownZone={slotA.display.unknownZone ?? slotB.display.unknownZone} />

@@ -14,6 +14,7 @@ import { useToday } from '@/hooks/use-system';
 import { useTimeDisplay } from '@/hooks/use-time-display';
 import { spacing } from '@/styles/tokens';
 
+import { DeferredContent } from './deferred-content';
 import { MonthBestDays } from './month-best-days';
 import { MonthCalendar } from './month-calendar';
 import { SeasonView } from './season-view';
@@ -32,7 +33,8 @@ export function CalendarContent({ onDatePress }: CalendarContentProps): ReactEle
   const place = useActivePlace();
   const location = useForecastLocation(place);
   const { unknownZone } = useTimeDisplay(place.timeZone);
-  const currentMonth = getMonthIndex(useToday(location.zone));
+  const today = useToday(location.zone);
+  const currentMonth = getMonthIndex(today);
   const [view, setView] = useState<'month' | 'season'>('month');
   // Null follows today into the next month.
   const [browsedMonth, setBrowsedMonth] = useState<MonthIndex | null>(null);
@@ -67,15 +69,28 @@ export function CalendarContent({ onDatePress }: CalendarContentProps): ReactEle
           <MonthCalendar
             location={location}
             month={month}
+            today={today}
             selectableRange={SUPPORTED_RANGE}
             parentPadding={spacing.lg}
             onMonthChange={setBrowsedMonth}
             onDatePress={onDatePress}
           />
-          <MonthBestDays location={location} month={month} onDatePress={onDatePress} />
+          <DeferredContent>
+            <MonthBestDays
+              location={location}
+              month={month}
+              today={today}
+              onDatePress={onDatePress}
+            />
+          </DeferredContent>
         </>
       ) : (
-        <SeasonView place={place} onMonthPress={openMonth} onDatePress={onDatePress} />
+        <SeasonView
+          place={place}
+          today={today}
+          onMonthPress={openMonth}
+          onDatePress={onDatePress}
+        />
       )}
     </ScrollContent>
   );

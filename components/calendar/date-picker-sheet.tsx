@@ -7,6 +7,7 @@ import { clampDate, MAX_DATE, MIN_DATE } from '@/domain/time/calendar-date';
 import type { CalendarDate } from '@/domain/time/types';
 import { useForecastLocation } from '@/hooks/use-forecast-location';
 import { useServices } from '@/hooks/use-services';
+import { useToday } from '@/hooks/use-system';
 import { spacing } from '@/styles/tokens';
 
 import { DAY_CELL_HEIGHT } from './day-cell';
@@ -53,11 +54,13 @@ function DatePicker({
 }: DatePickerProps): ReactElement {
   const { system } = useServices();
   const location = useForecastLocation(place);
+  const today = useToday(location.zone);
   const [browsedMonth, setBrowsedMonth] = useState<MonthIndex>();
   return (
     <MonthCalendar
       location={location}
       month={browsedMonth ?? getMonthIndex(clampDate(selectedDate, minDate, maxDate))}
+      today={today}
       selectableRange={{ start: minDate, end: maxDate }}
       selectedDate={selectedDate}
       minHeight={GRID_HEIGHT}

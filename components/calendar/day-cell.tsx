@@ -13,6 +13,8 @@ import type { CalendarDate } from '@/domain/time/types';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 import { radii } from '@/styles/tokens';
 
+import { DAY_STARS_HEIGHT, DayStars } from './day-stars';
+
 export const DAY_CELL_HEIGHT = 64;
 const MOON_SIZE = 15;
 
@@ -37,11 +39,10 @@ export function DayCell({
   onPress,
 }: DayCellProps): ReactElement {
   const styles = useStyles();
-  const { colors, ratingBackground, onRatingBackground, isDark } = useTheme();
+  const { colors, ratingBackground, onRatingBackground } = useTheme();
   const visibleForecast = availability === 'available' ? forecast : undefined;
   const rating = visibleForecast?.rating ?? 0;
   const color = availability === 'available' ? onRatingBackground[rating] : colors.textMuted;
-  const starColor = rating === 4 && !isDark ? colors.ratingStarOnHeader : color;
   const labelParts = [
     formatLongDate(date),
     isToday && 'today',
@@ -66,15 +67,11 @@ export function DayCell({
       <Text variant="bodyStrong" maxFontSizeMultiplier={1.5} style={{ color }}>
         {getDayOfMonth(date)}
       </Text>
-      {availability === 'locked' && <Icon name="lock-closed" size={MOON_SIZE} color="outline" />}
-      {visibleForecast && (
-        <>
-          <ForecastMoon forecast={visibleForecast} size={MOON_SIZE} />
-          <Text allowFontScaling={false} style={[styles.stars, { color: starColor }]}>
-            {rating === 0 ? '–' : '★'.repeat(rating)}
-          </Text>
-        </>
-      )}
+      <View style={styles.details}>
+        {availability === 'locked' && <Icon name="lock-closed" size={MOON_SIZE} color="outline" />}
+        {visibleForecast && <ForecastMoon forecast={visibleForecast} size={MOON_SIZE} />}
+        {visibleForecast && <DayStars rating={rating} />}
+      </View>
       {isSelected && (
         <View style={styles.selection}>
           <View style={styles.checkBadge}>
@@ -88,13 +85,15 @@ export function DayCell({
 
 /** The gap between cells is each cell's border, so the whole column width is a touch target. */
 const BORDER_WIDTH = 2;
+const CONTENT_GAP = 2;
 
 const useStyles = createThemedStyles(({ colors }) => ({
   cell: {
     width: `${100 / 7}%`,
     minHeight: DAY_CELL_HEIGHT,
     alignItems: 'center',
-    gap: 2,
+    justifyContent: 'center',
+    gap: CONTENT_GAP,
     paddingTop: 5,
     paddingBottom: 3,
     borderWidth: BORDER_WIDTH,
@@ -104,7 +103,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   locked: { backgroundColor: colors.surfaceVariant },
   disabled: { opacity: 0.45 },
   today: { borderColor: colors.error },
-  stars: { fontSize: 9, lineHeight: 13, letterSpacing: -0.5 },
+  // The height is fixed, so that numbers align across rated, locked and disabled cells.
+  details: {
+    height: MOON_SIZE + CONTENT_GAP + DAY_STARS_HEIGHT,
+    alignItems: 'center',
+    gap: CONTENT_GAP,
+  },
   selection: {
     position: 'absolute',
     inset: -BORDER_WIDTH,

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RowGroup } from '@/components/ui/row-group';
@@ -8,7 +8,6 @@ import { getMonthIndex, type MonthIndex } from '@/domain/calendar/month';
 import type { ForecastLocation } from '@/domain/calendar/month-forecasts';
 import type { CalendarDate } from '@/domain/time/types';
 import { useMonthForecasts } from '@/hooks/use-month-forecasts';
-import { useToday } from '@/hooks/use-system';
 import { spacing } from '@/styles/tokens';
 
 import { BestDayRow } from './best-day-row';
@@ -18,22 +17,16 @@ const MAX_ROW_COUNT = 5;
 interface MonthBestDaysProps {
   location: ForecastLocation;
   month: MonthIndex;
+  today: CalendarDate;
   onDatePress(date: CalendarDate): void;
 }
 
 export function MonthBestDays({
-  month,
   location,
+  month,
+  today,
   onDatePress,
 }: MonthBestDaysProps): ReactElement | null {
-  // The list renders after the grid above it has painted.
-  const deferredMonth = useDeferredValue<MonthIndex | null>(month, null);
-  if (deferredMonth === null) return null;
-  return <BestDayList month={deferredMonth} location={location} onDatePress={onDatePress} />;
-}
-
-function BestDayList({ location, month, onDatePress }: MonthBestDaysProps): ReactElement | null {
-  const today = useToday(location.zone);
   const forecasts = useMonthForecasts(location, month);
   if (forecasts === null) return null;
   const bestDays = rankBestDays(forecasts, getRankedRange(month, today)).slice(0, MAX_ROW_COUNT);

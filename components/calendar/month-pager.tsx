@@ -23,20 +23,12 @@ const SWIPE_THRESHOLD = 0.25;
 const PROJECTION_SECONDS = 0.15;
 
 export interface MonthPagerProps extends MonthGridProps {
-  minHeight?: number;
   onMonthChange(month: MonthIndex): void;
 }
 
 /** The grid of `month` between those of its neighbors, which slide in with a swipe. */
-export function MonthPager({
-  month,
-  location,
-  selectableRange,
-  selectedDate,
-  minHeight,
-  onDatePress,
-  onMonthChange,
-}: MonthPagerProps): ReactElement {
+export function MonthPager({ month, onMonthChange, ...gridProps }: MonthPagerProps): ReactElement {
+  const { selectableRange } = gridProps;
   const minMonth = getMonthIndex(selectableRange.start);
   const maxMonth = getMonthIndex(selectableRange.end);
   /** The displayed `MonthIndex`; fractional during a slide. */
@@ -76,7 +68,7 @@ export function MonthPager({
         testID="month-pager"
         collapsable={false}
         onLayout={(event) => pageWidth.set(event.nativeEvent.layout.width)}
-        style={[styles.pager, { minHeight }]}
+        style={styles.pager}
       >
         {pageMonths.map((pageMonth) => (
           <Page
@@ -85,13 +77,7 @@ export function MonthPager({
             position={position}
             isCurrent={pageMonth === month}
           >
-            <MonthGrid
-              month={pageMonth}
-              location={location}
-              selectableRange={selectableRange}
-              selectedDate={selectedDate}
-              onDatePress={onDatePress}
-            />
+            <MonthGrid {...gridProps} month={pageMonth} />
           </Page>
         ))}
       </View>
@@ -108,12 +94,14 @@ interface PageProps {
 
 /** Only the current page is in the layout flow, so it alone sets the height. */
 function Page({ month, position, isCurrent, children }: PageProps): ReactElement {
+  // After a change of place, the current page renders and queues its forecasts first.
+  const deferredChildren = useDeferredValue(children);
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: `${clamp(month - position.get(), -1, 1) * 100}%` }],
   }));
   return (
     <Animated.View aria-hidden={!isCurrent} style={[!isCurrent && styles.neighbor, slideStyle]}>
-      {children}
+      {isCurrent ? children : deferredChildren}
     </Animated.View>
   );
 }

@@ -40,5 +40,6 @@ export function RatingTile({ rating, dayOfMonth }: RatingTileProps): ReactElemen
 
 const styles = StyleSheet.create({
   tile: { flex: 1, height: RATING_TILE_HEIGHT, paddingTop: 4, borderRadius: 5, overflow: 'hidden' },
-  markedTile: { paddingTop: 2, lineHeight: 11 },
+  // The two lines leave 1 dp free, because iOS drops a line that does not fit after rounding.
+  markedTile: { paddingTop: 1, lineHeight: 11 },
 });

@@ -14,7 +14,10 @@ import type { CalendarDate } from '@/domain/time/types';
 import { spacing } from '@/styles/tokens';
 
 import { BestDayRow } from './best-day-row';
+import { SeasonProgress } from './season-progress';
 
+/** Short enough that the small months start on the first screen. */
+const INITIAL_ROW_COUNT = 5;
 const PAGE_SIZE = 10;
 
 const FILTER_OPTIONS = [
@@ -23,22 +26,26 @@ const FILTER_OPTIONS = [
 ] as const;
 
 interface SeasonBestDaysProps {
-  /** Null until every month is computed, so that rows never move under a finger. */
-  forecasts: DayForecast[] | null;
+  /** One array for each of the `monthCount` months of `range` that is computed. */
+  forecastsByMonth: DayForecast[][];
+  monthCount: number;
   range: DateRange;
   onDatePress(date: CalendarDate): void;
   onChangeDatesPress(): void;
 }
 
 export function SeasonBestDays({
-  forecasts,
+  forecastsByMonth,
+  monthCount,
   range,
   onDatePress,
   onChangeDatesPress,
 }: SeasonBestDaysProps): ReactElement {
   const [filter, setFilter] = useState<DayFilter>('all');
-  const [rowCount, setRowCount] = useState(PAGE_SIZE);
-  const bestDays = forecasts && rankBestDays(forecasts, range, filter);
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  // The ranking waits for every month, so that rows never move under a finger.
+  const isComplete = forecastsByMonth.length === monthCount;
+  const bestDays = isComplete ? rankBestDays(forecastsByMonth.flat(), range, filter) : null;
 
   return (
     <>
@@ -54,11 +61,7 @@ export function SeasonBestDays({
         />
       </View>
       {bestDays === null && (
-        <Card>
-          <Text color="textMuted" align="center">
-            Ranking your days…
-          </Text>
-        </Card>
+        <SeasonProgress completedCount={forecastsByMonth.length} monthCount={monthCount} />
       )}
       {bestDays?.length === 0 && (
         <Card>

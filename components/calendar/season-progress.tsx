@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { radii, spacing } from '@/styles/tokens';
+
+/** The height of the first rows of the ranking, so that the months below stay in position. */
+const CARD_HEIGHT = 329;
 
 interface SeasonProgressProps {
   completedCount: number;
@@ -13,35 +17,29 @@ interface SeasonProgressProps {
 export function SeasonProgress({ completedCount, monthCount }: SeasonProgressProps): ReactElement {
   const styles = useStyles();
   return (
-    <View
+    <Card
       accessible
       role="progressbar"
       aria-label="Rating your season"
       aria-valuemin={0}
       aria-valuemax={monthCount}
       aria-valuenow={completedCount}
-      style={styles.row}
+      style={styles.card}
     >
-      <Text variant="caption" color="textMuted" isTabular style={styles.text}>
+      <Text color="textMuted" align="center" isTabular>
         {`Rating month ${completedCount + 1} of ${monthCount}`}
       </Text>
       <View style={styles.track}>
         <View style={[styles.fill, { width: `${(100 * completedCount) / monthCount}%` }]} />
       </View>
-    </View>
+    </Card>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
-  text: { flexShrink: 1 },
+  card: { minHeight: CARD_HEIGHT, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
   track: {
-    width: '45%',
+    width: '60%',
     height: 6,
     overflow: 'hidden',
     borderRadius: radii.full,

@@ -14,33 +14,34 @@ import type { CalendarDate } from '@/domain/time/types';
 import { useForecastLocation } from '@/hooks/use-forecast-location';
 import { useSeasonForecasts } from '@/hooks/use-season-forecasts';
 import { useSetting, useUpdateSettings } from '@/hooks/use-settings';
-import { useToday } from '@/hooks/use-system';
 import { spacing } from '@/styles/tokens';
 
-import { GridCard } from './grid-card';
-import { RatingLegend } from './rating-legend';
+import { DeferredContent } from './deferred-content';
 import { SeasonBestDays } from './season-best-days';
-import { SeasonProgress } from './season-progress';
+import { SeasonMonths } from './season-months';
 import { SeasonRangeSheet } from './season-range-sheet';
-import { SmallMonth } from './small-month';
 
 interface SeasonViewProps {
   place: ZonedCoordinates;
+  today: CalendarDate;
   onMonthPress(month: MonthIndex): void;
   onDatePress(date: CalendarDate): void;
 }
 
-/** The remembered date range, as small months and a ranking of its days. */
-export function SeasonView({ place, onMonthPress, onDatePress }: SeasonViewProps): ReactElement {
+/** The remembered date range, as a ranking of its days above its small months. */
+export function SeasonView({
+  place,
+  today,
+  onMonthPress,
+  onDatePress,
+}: SeasonViewProps): ReactElement {
   const location = useForecastLocation(place);
-  const today = useToday(location.zone);
   const storedRange = useSetting('seasonRange');
   const updateSettings = useUpdateSettings();
   const [isEditorOpen, setIsEditorOpen] = useState(false);
   const range = resolveSeasonRange(storedRange, today);
   const months = listMonths(range);
   const forecastsByMonth = useSeasonForecasts(location, months);
-  const isComplete = forecastsByMonth.length === months.length;
   const rangeText = `${formatDateWithYear(range.start)} – ${formatDateWithYear(range.end)}`;
 
   return (
@@ -56,30 +57,20 @@ export function SeasonView({ place, onMonthPress, onDatePress }: SeasonViewProps
           <Icon name="create-outline" size={22} />
         </Card>
       </Touchable>
-      <GridCard parentPadding={spacing.lg} style={styles.monthsCard}>
-        {isComplete ? (
-          <RatingLegend />
-        ) : (
-          <SeasonProgress completedCount={forecastsByMonth.length} monthCount={months.length} />
-        )}
-        <View style={styles.months}>
-          {months.map((month, index) => (
-            <SmallMonth
-              key={month}
-              month={month}
-              range={range}
-              forecasts={forecastsByMonth[index]}
-              onPress={onMonthPress}
-            />
-          ))}
-        </View>
-      </GridCard>
       <SeasonBestDays
-        forecasts={isComplete ? forecastsByMonth.flat() : null}
+        forecastsByMonth={forecastsByMonth}
+        monthCount={months.length}
         range={range}
         onDatePress={onDatePress}
         onChangeDatesPress={() => setIsEditorOpen(true)}
       />
+      <DeferredContent>
+        <SeasonMonths
+          range={range}
+          forecastsByMonth={forecastsByMonth}
+          onMonthPress={onMonthPress}
+        />
+      </DeferredContent>
       <SeasonRangeSheet
         isOpen={isEditorOpen}
         place={place}
@@ -100,11 +91,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   rangeText: { flex: 1 },
-  monthsCard: { gap: spacing.md },
-  months: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    rowGap: spacing.md,
-  },
 });

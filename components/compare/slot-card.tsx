@@ -23,17 +23,17 @@ const MIN_CARD_WIDTH = 132;
 
 interface SlotCardProps {
   slot: CompareSlot;
-  showsZone: boolean;
+  shouldShowZone: boolean;
 }
 
 /** The place and date of one column, with their pickers. */
-export function SlotCard({ slot, showsZone }: SlotCardProps): ReactElement {
+export function SlotCard({ slot, shouldShowZone }: SlotCardProps): ReactElement {
   const { column, place, date } = slot;
   const { fontScale } = useWindowDimensions();
   const isNarrow = useIsNarrowWindow();
   const [openPicker, setOpenPicker] = useState<'place' | 'date' | null>(null);
   const placeName = formatPlaceName(place);
-  const dateDetail = formatDateDetail(slot, showsZone);
+  const dateDetail = formatDateDetail(slot, shouldShowZone);
 
   function selectDate(nextDate: CalendarDate): void {
     setOpenPicker(null);
@@ -96,11 +96,11 @@ export function SlotCard({ slot, showsZone }: SlotCardProps): ReactElement {
   );
 }
 
-/** Returns the year unless it is the current year, followed by the zone if `showsZone`. */
-function formatDateDetail({ date, today, display }: CompareSlot, showsZone: boolean): string {
+/** Returns the year unless it is the current year, followed by the zone if `shouldShowZone`. */
+function formatDateDetail({ date, today, display }: CompareSlot, shouldShowZone: boolean): string {
   const year = date.slice(0, 'YYYY'.length);
   const parts = today.startsWith(year) ? [] : [year];
-  if (showsZone) parts.push(`${formatZoneCity(display.zone)}\u00A0time`);
+  if (shouldShowZone) parts.push(`${formatZoneCity(display.zone)}\u00A0time`);
   return parts.join(' · ');
 }
 

@@ -5,7 +5,7 @@ import type { CalendarDate } from '@/domain/time/types';
 
 import { containsDate, type DateRange } from './date-range';
 import { getMonthIndex, getMonthRange, type MonthIndex } from './month';
-import { isSkippedDate } from './month-forecasts';
+import { isSkippedDay } from './month-forecasts';
 
 export const MIN_BEST_DAY_RATING: Rating = 2;
 
@@ -18,7 +18,7 @@ export function rankBestDays(
   filter: DayFilter = 'all',
 ): DayForecast[] {
   return forecasts
-    .filter((forecast) => forecast.rating >= MIN_BEST_DAY_RATING && !isSkippedDate(forecast))
+    .filter((forecast) => forecast.rating >= MIN_BEST_DAY_RATING && !isSkippedDay(forecast))
     .filter(({ date }) => containsDate(range, date))
     .filter(({ date }) => filter === 'all' || isWeekendDay(getWeekday(date)))
     .map((forecast) => ({ forecast, majorMinutes: countDaylightMajorMinutes(forecast) }))

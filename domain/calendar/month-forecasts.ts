@@ -21,6 +21,6 @@ export function findCachedMonth(
 }
 
 /** True for a date that the zone skipped, such as 2011-12-30 in Pacific/Apia. */
-export function isSkippedDate({ day }: DayForecast): boolean {
+export function isSkippedDay({ day }: DayForecast): boolean {
   return day.start === day.end;
 }

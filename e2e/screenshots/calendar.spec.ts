@@ -30,6 +30,7 @@ async function openSeason(page: Page) {
   await openMonth(page);
   await page.getByRole('radio', { name: 'Season' }).tap();
   await expect(page.getByText('Slow', { exact: true })).toBeVisible();
+  await expect(page.getByRole('progressbar')).toBeHidden();
 }
 
 const SAMOA = createPlace('manual', { lat: -13.83, lon: -171.77, timeZone: 'Pacific/Apia' });
@@ -96,9 +97,7 @@ captureState('season-weekends', async ({ page, openApp }) => {
   await openApp(createProOptions());
   await openSeason(page);
   await page.getByRole('radio', { name: 'Weekends' }).tap();
-  await page.getByRole('heading', { name: 'Best days' }).evaluate((heading) => {
-    heading.scrollIntoView({ block: 'center' });
-  });
+  await expect(page.getByRole('button', { name: /^Sat, Nov 13/ })).toBeInViewport();
 });
 
 captureState('season-empty', async ({ page, openApp }) => {
