@@ -6,6 +6,7 @@ export class FakeSystem implements SystemService {
   colorScheme: 'light' | 'dark' | null = null;
   openAppSettingsCount = 0;
   selectionHapticCount = 0;
+  sharedTexts: string[] = [];
   private uuidCount = 0;
 
   constructor(overrides: Partial<RegionalSettings> = {}) {
@@ -27,6 +28,10 @@ export class FakeSystem implements SystemService {
 
   setColorScheme(colorScheme: 'light' | 'dark' | null): void {
     this.colorScheme = colorScheme;
+  }
+
+  async shareText(text: string): Promise<void> {
+    this.sharedTexts.push(text);
   }
 
   playSelectionHaptic(): void {

@@ -8,6 +8,7 @@ const SECTIONS: ArticleSection[] = [
     title: 'Your data stays on this phone',
     paragraphs: [
       'Moonwake has no account, server or analytics. Your spots, settings and Pro status are stored on this phone, and deleting the app removes them.',
+      'Reminders are scheduled on the phone too. A shared day or period never includes coordinates. A GPX export does, and goes only where you send it.',
     ],
   },
   {

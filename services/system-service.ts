@@ -15,6 +15,8 @@ export interface SystemService {
   openAppSettings(): Promise<void>;
   /** Overrides the color scheme of native views such as the keyboard; null follows the system. */
   setColorScheme(colorScheme: 'light' | 'dark' | null): void;
+  /** Opens the system share sheet. Resolves when the user shares or dismisses it. */
+  shareText(text: string): Promise<void>;
   /** Plays the selection haptic. Never throws or rejects. */
   playSelectionHaptic(): void;
   /** Returns a random version 4 UUID. */

@@ -2,12 +2,14 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Treeline } from '@/components/artwork/treeline';
+import { formatDayMessage } from '@/components/share/share-text';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { StorageNotice } from '@/components/ui/storage-notice';
 import { getDayForecast } from '@/domain/forecast/forecast-cache';
 import type { ResolvedPlace } from '@/domain/location/resolve-place';
 import type { CalendarDate } from '@/domain/time/types';
 import { useModal } from '@/hooks/use-modal';
+import { useShareText } from '@/hooks/use-share-text';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { useTimeDisplay } from '@/hooks/use-time-display';
 import { spacing } from '@/styles/tokens';
@@ -43,6 +45,7 @@ export function DayForecastView({
   const styles = useStyles();
   const display = useTimeDisplay(place.timeZone);
   const forecast = getDayForecast({ date, lat: place.lat, lon: place.lon, zone: display.zone });
+  const shareText = useShareText();
   const periodSheet = useModal<PeriodSelection>();
   const [isExplanationOpen, setIsExplanationOpen] = useState(false);
 
@@ -54,7 +57,11 @@ export function DayForecastView({
             <Treeline />
           </View>
           {dateControls}
-          <DaySummary forecast={forecast} onExplainPress={() => setIsExplanationOpen(true)} />
+          <DaySummary
+            forecast={forecast}
+            onExplainPress={() => setIsExplanationOpen(true)}
+            onSharePress={() => shareText(formatDayMessage(place, forecast, display.clock))}
+          />
         </View>
         <StorageNotice />
         <UnknownZoneNotice unknownZone={display.unknownZone} />
@@ -63,7 +70,11 @@ export function DayForecastView({
           display={display}
           onPeriodPress={(period) => periodSheet.open({ place, forecast, period })}
         />
-        <SunMoonCard forecast={forecast} display={display} />
+        <SunMoonCard
+          forecast={forecast}
+          display={display}
+          shootingHours={place.spot?.shootingHours ?? null}
+        />
         {children}
       </ScrollContent>
       <PeriodDetailSheet sheet={periodSheet} />

@@ -7,6 +7,7 @@ import { Touchable } from '@/components/ui/touchable';
 import type { DayForecast } from '@/domain/forecast/types';
 import { formatZoneCity } from '@/domain/time/format-zone';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { MIN_TOUCH_TARGET, spacing } from '@/styles/tokens';
 
 import { ForecastMoon } from './forecast-moon';
@@ -16,11 +17,17 @@ import { RATING_LABELS } from './rating-text';
 interface DaySummaryProps {
   forecast: DayForecast;
   onExplainPress(): void;
+  onSharePress(): void;
 }
 
 /** The date, rating and moon, drawn on the header color. */
-export function DaySummary({ forecast, onExplainPress }: DaySummaryProps): ReactElement {
+export function DaySummary({
+  forecast,
+  onExplainPress,
+  onSharePress,
+}: DaySummaryProps): ReactElement {
   const formatDate = useDateFormatter();
+  const isNarrow = useIsNarrowWindow();
   const zoneLabel = `${formatZoneCity(forecast.zone)} time`.replaceAll(' ', '\u00A0');
   return (
     <View style={styles.summary}>
@@ -34,12 +41,22 @@ export function DaySummary({ forecast, onExplainPress }: DaySummaryProps): React
           </Text>
           <RatingStars rating={forecast.rating} size={22} variant="header" />
         </View>
-        <Touchable label="Why this rating" onPress={onExplainPress} style={styles.link}>
-          <Text variant="label" color="headerLink" style={styles.linkText}>
-            Why this rating
-          </Text>
-          <Icon name="chevron-forward" size={14} color="headerLink" />
-        </Touchable>
+        <View style={styles.links}>
+          <Touchable label="Why this rating" onPress={onExplainPress} style={styles.link}>
+            <Text variant="label" color="headerLink" style={styles.linkText}>
+              Why this rating
+            </Text>
+            <Icon name="chevron-forward" size={14} color="headerLink" />
+          </Touchable>
+          <Touchable label="Share this day" onPress={onSharePress} style={styles.link}>
+            <Icon name="share-outline" size={18} color="headerLink" />
+            {!isNarrow && (
+              <Text variant="label" color="headerLink">
+                Share
+              </Text>
+            )}
+          </Touchable>
+        </View>
       </View>
       <View accessible style={styles.moonColumn}>
         <ForecastMoon forecast={forecast} size={54} hasGlow />
@@ -65,11 +82,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
+  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, marginTop: -spacing.sm },
   link: {
-    alignSelf: 'flex-start',
+    minWidth: MIN_TOUCH_TARGET,
     maxWidth: '100%',
     minHeight: MIN_TOUCH_TARGET,
-    marginTop: -spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { getDayForecast } from '@/domain/forecast/forecast-cache';
-import type { DayForecast, Period } from '@/domain/forecast/types';
+import { getNextDayForecast } from '@/domain/forecast/next-day-forecast';
+import type { DayForecast } from '@/domain/forecast/types';
 import { findCurrentOrNextPeriod } from '@/domain/periods/select-periods';
-import { addDays } from '@/domain/time/calendar-date';
 import { formatDuration, formatTime, formatTimeRange } from '@/domain/time/format-time';
 import { MS_PER_MINUTE, toEpochMs } from '@/domain/time/instant';
 import type { IsoInstant, TimeDisplay } from '@/domain/time/types';
@@ -22,19 +21,11 @@ function formatTimeUntil(instant: IsoInstant, nowMs: number): string {
   return formatDuration(Math.ceil((toEpochMs(instant) - nowMs) / MS_PER_MINUTE));
 }
 
-function findNextDayPeriod(
-  { date, lat, lon, zone }: DayForecast,
-  nowMs: number,
-): Period | undefined {
-  const { periods } = getDayForecast({ date: addDays(date, 1), lat, lon, zone });
-  return findCurrentOrNextPeriod(periods, nowMs);
-}
-
 /** Counts down to the current or next period; after today's last, names tomorrow's first. */
 export function PeriodCountdown({ forecast, display }: PeriodCountdownProps): ReactElement | null {
   const now = useNow();
   const todayPeriod = findCurrentOrNextPeriod(forecast.periods, now);
-  const period = todayPeriod ?? findNextDayPeriod(forecast, now);
+  const period = todayPeriod ?? findCurrentOrNextPeriod(getNextDayForecast(forecast).periods, now);
   if (!period) return null;
 
   const { kind, start, end } = period;

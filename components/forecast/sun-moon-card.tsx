@@ -7,12 +7,14 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { ValueRow } from '@/components/ui/value-row';
 import type { DayForecast } from '@/domain/forecast/types';
+import type { ShootingHours } from '@/domain/spots/shooting-hours';
 import { formatTime } from '@/domain/time/format-time';
 import type { TimeDisplay } from '@/domain/time/types';
 import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { spacing } from '@/styles/tokens';
 
 import { formatCivilLight } from './light-text';
+import { formatShootingHours } from './shooting-hours-text';
 
 const EVENT_COLUMNS = [
   { name: 'sunrise', eventsKey: 'sunrises', label: 'Sunrise', color: 'ratingStar' },
@@ -24,9 +26,10 @@ const EVENT_COLUMNS = [
 interface SunMoonCardProps {
   forecast: DayForecast;
   display: TimeDisplay;
+  shootingHours: ShootingHours | null;
 }
 
-export function SunMoonCard({ forecast, display }: SunMoonCardProps): ReactElement {
+export function SunMoonCard({ forecast, display, shootingHours }: SunMoonCardProps): ReactElement {
   const isPolar = forecast.sunrise === null && forecast.sunset === null;
   const hasDaylight = forecast.daylightIntervals.length > 0;
   return (
@@ -43,6 +46,12 @@ export function SunMoonCard({ forecast, display }: SunMoonCardProps): ReactEleme
       <Divider />
       {isPolar && <ValueRow label="Sun" value={hasDaylight ? 'Up all day' : 'Down all day'} />}
       <ValueRow label="First and last light" value={formatCivilLight(forecast, display)} />
+      {shootingHours && (
+        <ValueRow
+          label="My shooting hours"
+          value={formatShootingHours(shootingHours, forecast, display)}
+        />
+      )}
     </Card>
   );
 }

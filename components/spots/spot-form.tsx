@@ -21,6 +21,7 @@ import {
 import type { SpotSaveFailure } from '@/hooks/use-spot-saving';
 import { useRegionalSettings } from '@/hooks/use-system';
 
+import { ShootingHoursField } from './shooting-hours-field';
 import { SpotKindField } from './spot-kind-field';
 import { SpotNameField } from './spot-name-field';
 
@@ -88,6 +89,7 @@ export function SpotForm({
         <SpotKindField />
         <MapField onPinSelect={setPin} />
         <CoordinateEditor hasZoneSuggestion={!isAtPin} />
+        <ShootingHoursField />
         {initialValue === null && <CoordinateFormatHint />}
         {children}
       </FormLayout>

@@ -6,7 +6,11 @@ import {
 } from '@/domain/coordinates/coordinate-form-schema';
 import type { ZonedCoordinates } from '@/domain/location/place';
 
-import { shootingHoursSchema } from './shooting-hours';
+import {
+  createShootingFields,
+  parseShootingFields,
+  shootingFieldsSchema,
+} from './shooting-hours-form';
 import { SPOT_KINDS, type SpotDetails } from './spot';
 import { parseSpotName } from './spot-name';
 
@@ -17,14 +21,18 @@ const nameSchema = z.string().transform((text, context) => {
   return z.NEVER;
 });
 
+const detailsSchema = z
+  .object({ name: nameSchema, kind: z.enum(SPOT_KINDS), shooting: shootingFieldsSchema })
+  .transform(({ name, kind, shooting }, context) => {
+    if (kind !== 'hunting') return { name, kind, shootingHours: null };
+    const result = parseShootingFields(shooting);
+    if (result.ok) return { name, kind, shootingHours: result.value };
+    context.addIssue({ code: 'custom', path: ['shooting'], message: result.errorCode });
+    return z.NEVER;
+  });
+
 /** Converts form values to `SpotDetails`. */
-export const spotFormSchema = coordinateFormSchema.and(
-  z.object({
-    name: nameSchema,
-    kind: z.enum(SPOT_KINDS),
-    shootingHours: shootingHoursSchema.nullable(),
-  }),
-);
+export const spotFormSchema = coordinateFormSchema.and(detailsSchema);
 
 export type SpotFormValues = z.input<typeof spotFormSchema>;
 
@@ -36,6 +44,6 @@ export function createSpotFormValues(draft: SpotDraft | null, deviceZone: string
     ...createCoordinateFormValues(draft, deviceZone),
     name: draft?.name ?? '',
     kind: draft?.kind ?? 'hunting',
-    shootingHours: draft?.shootingHours ?? null,
+    shooting: createShootingFields(draft?.shootingHours ?? null),
   };
 }

@@ -1,6 +1,6 @@
 import { selectionAsync } from 'expo-haptics';
 import { type Calendar, getCalendars, Weekday } from 'expo-localization';
-import { Appearance, Linking } from 'react-native';
+import { Appearance, Linking, Share } from 'react-native';
 
 import { deviceSystem } from './device-system';
 
@@ -53,6 +53,13 @@ test('reads the zone again on every call', () => {
   mockCalendar({ timeZone: 'America/Denver' });
 
   expect(deviceSystem.getRegionalSettings().timeZone).toBe('America/Denver');
+});
+
+test('passes text to the system share sheet', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await deviceSystem.shareText('Major at noon');
+
+  expect(share).toHaveBeenCalledWith({ message: 'Major at noon' });
 });
 
 test('opens the system settings', async () => {

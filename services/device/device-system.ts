@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { selectionAsync } from 'expo-haptics';
 import { getCalendars, Weekday } from 'expo-localization';
-import { Appearance, Linking } from 'react-native';
+import { Appearance, Linking, Share } from 'react-native';
 
 import { isKnownZone } from '@/domain/time/zone';
 
@@ -25,6 +25,10 @@ export const deviceSystem: SystemService = {
 
   setColorScheme(colorScheme) {
     Appearance.setColorScheme(colorScheme ?? 'unspecified');
+  },
+
+  async shareText(text) {
+    await Share.share({ message: text });
   },
 
   playSelectionHaptic() {

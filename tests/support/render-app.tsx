@@ -2,7 +2,9 @@ import { render, screen } from '@testing-library/react-native';
 import { useColorScheme } from 'react-native';
 
 import { FakeConnectivity } from '@/dev/fake-connectivity';
+import { FakeFiles } from '@/dev/fake-files';
 import { FakeLocation } from '@/dev/fake-location';
+import { FakeNotifications } from '@/dev/fake-notifications';
 import { FakeStorage } from '@/dev/fake-storage';
 import { FakeSystem } from '@/dev/fake-system';
 import { FakeTiles } from '@/dev/fake-tiles';
@@ -21,7 +23,9 @@ export interface FakeServices {
   ads: FakeAds;
   billing: FakeBilling;
   connectivity: FakeConnectivity;
+  files: FakeFiles;
   location: FakeLocation;
+  notifications: FakeNotifications;
   storage: FakeStorage;
   system: FakeSystem;
   tiles: FakeTiles;
@@ -58,7 +62,9 @@ export async function renderApp({
     ads: new FakeAds(),
     billing: new FakeBilling(),
     connectivity: new FakeConnectivity(),
+    files: new FakeFiles(),
     location: new FakeLocation(),
+    notifications: new FakeNotifications(),
     storage: new FakeStorage(),
     system: new FakeSystem({ timeZone: DEVICE_ZONE }),
     tiles: new FakeTiles(),
