@@ -1,4 +1,4 @@
-import { LruCache } from '@/domain/map/lru-cache';
+import { LruCache } from '@/domain/lru-cache';
 import type { Tile, TileAddress } from '@/domain/map/tile';
 import {
   getArchiveName,

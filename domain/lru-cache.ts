@@ -9,12 +9,21 @@ export class LruCache<Value> {
     const value = this.values.get(key) ?? createValue();
     this.values.delete(key);
     this.values.set(key, value);
-    const oldestKey = this.values.keys().next().value;
-    if (this.values.size > this.capacity && oldestKey !== undefined) this.delete(oldestKey);
+    if (this.values.size > this.capacity) this.evictLeastRecentlyUsed();
     return value;
+  }
+
+  /** Returns the value for `key` without changing the eviction order. */
+  peek(key: string): Value | undefined {
+    return this.values.get(key);
   }
 
   delete(key: string): void {
     this.values.delete(key);
+  }
+
+  private evictLeastRecentlyUsed(): void {
+    const oldestKey = this.values.keys().next().value;
+    if (oldestKey !== undefined) this.delete(oldestKey);
   }
 }
