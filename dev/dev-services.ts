@@ -1,13 +1,16 @@
+import { createNotificationRequest } from '@/services/reminder-scheduling';
 import type { Services } from '@/services/services';
 import type { StorageService } from '@/services/storage-service';
 import { ENTITLEMENT_KEY } from '@/stores/entitlement-store';
 
 import { createFailingStorage } from './failing-storage';
 import { FakeConnectivity } from './fake-connectivity';
+import { FakeNotifications } from './fake-notifications';
 import type { FakeOptions } from './fake-options';
 import { FakeTiles } from './fake-tiles';
 import { FakeAds } from './FakeAds';
 import { FakeBilling } from './FakeBilling';
+import { createSampleReminders } from './sample-reminders';
 
 function createBilling(storage: StorageService, options: FakeOptions): FakeBilling {
   const billing = new FakeBilling(storage);
@@ -21,6 +24,17 @@ function createBilling(storage: StorageService, options: FakeOptions): FakeBilli
   billing.delaysMs.purchase = options.purchaseDelayMs;
   billing.delaysMs.restore = options.restoreDelayMs;
   return billing;
+}
+
+function createNotifications(options: FakeOptions): FakeNotifications | null {
+  if (!options.notifications && !options.failNotifications && !options.reminderCount) return null;
+  const notifications = new FakeNotifications();
+  notifications.permission = options.notifications ?? 'granted';
+  notifications.failingOperation = options.failNotifications ?? null;
+  for (const reminder of createSampleReminders(options.reminderCount)) {
+    notifications.pending.set(reminder.id, createNotificationRequest(reminder));
+  }
+  return notifications;
 }
 
 /** Returns `baseServices` with fake billing and ads, in the states that `options` selects. */
@@ -44,6 +58,7 @@ export function createDevServices(baseServices: Services, options: FakeOptions):
     connectivity: options.network
       ? new FakeConnectivity(options.network === 'online')
       : connectivity,
+    notifications: createNotifications(options) ?? baseServices.notifications,
     storage: createFailingStorage(storage, options),
     tiles: options.map ? new FakeTiles(options.map) : baseServices.tiles,
   };

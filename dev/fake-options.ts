@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { NOTIFICATION_OPERATIONS } from './fake-notifications';
 import { ARCHIVE_FAILURES } from './fake-tiles';
 import { BILLING_OUTCOMES, PRODUCTS_OUTCOMES } from './FakeBilling';
 
@@ -25,6 +26,13 @@ const fakeOptionsSchema = z.strictObject({
   adsDelayMs: delaySchema,
   network: z.enum(['online', 'offline']).optional(),
   map: z.enum(ARCHIVE_FAILURES).optional(),
+  notifications: z.enum(['granted', 'provisional', 'denied', 'blocked']).optional(),
+  reminderCount: z
+    .string()
+    .regex(/^\d{1,2}$/, 'Expected 0 to 99')
+    .transform(Number)
+    .default(0),
+  failNotifications: z.enum(NOTIFICATION_OPERATIONS).optional(),
   forgetPurchase: z.stringbool().default(false),
   failReads: keyPrefixSchema,
   failWrites: keyPrefixSchema,

@@ -3,6 +3,7 @@ import type { Spot } from '@/domain/spots/spot';
 
 import { useModal, type ModalState } from './use-modal';
 import { useUpdateSettings } from './use-settings';
+import { useSpotReminderSync } from './use-spot-reminder-sync';
 import { useStores } from './use-stores';
 import { useShowToast } from './use-toast';
 
@@ -17,16 +18,17 @@ export function useSpotDeletion(onDeleted?: () => void): SpotDeletion {
   const { settings, spots } = useStores();
   const updateSettings = useUpdateSettings();
   const showToast = useShowToast();
+  const syncReminders = useSpotReminderSync();
   const dialog = useModal<Spot>();
 
   function completeDeletion(spot: Spot): void {
     const { activePlace, lastFix } = settings.getState().value;
+    let message = 'Spot deleted';
     if (activePlace?.spotId === spot.id) {
       updateSettings({ activePlace: createFallbackPlace(spot, lastFix) });
-      showToast(`Spot deleted. Today now uses ${lastFix ? 'your last fix' : 'its coordinates'}.`);
-    } else {
-      showToast('Spot deleted');
+      message = `Spot deleted. Today now uses ${lastFix ? 'your last fix' : 'its coordinates'}.`;
     }
+    syncReminders({ spotId: spot.id, spot: null, message });
     onDeleted?.();
   }
 

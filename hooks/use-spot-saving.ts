@@ -6,6 +6,7 @@ import { createSpot, updateSpot, type Spot, type SpotDetails } from '@/domain/sp
 import { useProGate } from './use-pro-gate';
 import { useServices } from './use-services';
 import { useUpdateSettings } from './use-settings';
+import { useSpotReminderSync } from './use-spot-reminder-sync';
 import { useStores } from './use-stores';
 import { useShowToast } from './use-toast';
 
@@ -30,6 +31,7 @@ export function useSpotSaving({ existingSpot, onSaved }: SpotSavingOptions): Spo
   const runGated = useProGate();
   const updateSettings = useUpdateSettings();
   const showToast = useShowToast();
+  const syncReminders = useSpotReminderSync();
   const [status, setStatus] = useState<'idle' | 'saving' | SpotSaveFailure>('idle');
   // A retry reuses the id: on iOS a write that was reported as failed can still be stored later.
   const [newSpotId] = useState(() => system.createUuid());
@@ -50,7 +52,9 @@ export function useSpotSaving({ existingSpot, onSaved }: SpotSavingOptions): Spo
     // The active place keeps a copy of the coordinates, for a launch that cannot read its spot.
     const isActive = settings.getState().value.activePlace?.spotId === spot.id;
     if (isActive) updateSettings({ activePlace: createSpotPlace(spot) });
-    showToast('Spot saved');
+    const message = 'Spot saved';
+    if (existingSpot) syncReminders({ spotId: spot.id, spot, message });
+    else showToast(message);
     onSaved(spot);
   }
 

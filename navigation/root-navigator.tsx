@@ -11,7 +11,9 @@ import { CoordinateEntryScreen } from '@/screens/coordinate-entry-screen';
 import { DayScreen } from '@/screens/day-screen';
 import { PaywallScreen } from '@/screens/paywall-screen';
 import { PrivacyScreen } from '@/screens/privacy-screen';
+import { RemindersScreen } from '@/screens/reminders-screen';
 import { SpotFormScreen } from '@/screens/spot-form-screen';
+import { SpotImportScreen } from '@/screens/spot-import-screen';
 import { TermsScreen } from '@/screens/terms-screen';
 import { WelcomeScreen } from '@/screens/welcome-screen';
 import type { RootStackParamList } from '@/types/navigation';
@@ -34,6 +36,7 @@ export function RootNavigator(): ReactElement {
             <>
               <Stack.Screen name="Tabs" component={TabNavigator} />
               <Stack.Screen name="Day" component={DayScreen} />
+              <Stack.Screen name="Reminders" component={RemindersScreen} />
             </>
           ) : (
             <Stack.Screen name="Welcome" component={WelcomeScreen} />
@@ -45,6 +48,7 @@ export function RootNavigator(): ReactElement {
             navigationKey={hasActivePlace ? 'tabs' : 'welcome'}
           />
           <Stack.Screen name="SpotForm" component={SpotFormScreen} />
+          <Stack.Screen name="SpotImport" component={SpotImportScreen} />
           <Stack.Screen
             name="Paywall"
             component={PaywallScreen}

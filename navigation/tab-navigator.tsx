@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { useProGate } from '@/hooks/use-pro-gate';
+import { useReminderTaps } from '@/hooks/use-reminder-taps';
 import { CalendarScreen } from '@/screens/calendar-screen';
 import { CompareScreen } from '@/screens/compare-screen';
 import { SettingsScreen } from '@/screens/settings-screen';
@@ -15,6 +16,7 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
   const runGated = useProGate();
+  useReminderTaps();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

@@ -22,6 +22,11 @@ export function SettingsScreen(): ReactElement {
         <ProStatusCard />
         <DisplaySettingsCard />
         <RowGroup>
+          <SettingsRow
+            icon="notifications-outline"
+            title="Reminders"
+            onPress={() => navigation.navigate('Reminders')}
+          />
           {/* A change of status discards the row's message about the previous one. */}
           <RestoreRow key={proStatus} />
           <ManageSubscriptionRow />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatPlaceName } from '@/components/places/place-text';
+import { PeriodActions } from '@/components/reminders/period-actions';
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { DetailCard } from '@/components/ui/detail-card';
 import type { DayForecast, Period } from '@/domain/forecast/types';
@@ -55,6 +56,7 @@ export function PeriodDetailSheet({
           value={`${formatZoneCity(zone)}, ${formatUtcOffset(period.centerTime, zone)}`}
         />
       </View>
+      <PeriodActions key={period.centerTime} selection={sheet.value} />
     </BottomSheet>
   );
 }

@@ -31,12 +31,14 @@ async function isAndroidChannelDisabled(): Promise<boolean> {
 
 async function resolvePermission({
   status,
+  granted,
   canAskAgain,
   ios,
 }: ExpoNotifications.NotificationPermissionsStatus): Promise<NotificationPermission> {
   const { IosAuthorizationStatus, PermissionStatus } = loadLibrary();
   if (ios?.status === IosAuthorizationStatus.PROVISIONAL) return 'provisional';
-  if (status !== PermissionStatus.GRANTED) return canAskAgain ? 'denied' : 'blocked';
+  // Android sets `granted` with a denied `status` when notifications are off in its settings.
+  if (status !== PermissionStatus.GRANTED) return canAskAgain && !granted ? 'denied' : 'blocked';
   return (await isAndroidChannelDisabled()) ? 'blocked' : 'granted';
 }
 

@@ -1,0 +1,257 @@
+import { screen } from '@testing-library/react-native';
+
+import { FakeNotifications } from '@/dev/fake-notifications';
+
+import { LIFETIME_ENTITLEMENT } from './support/entitlement-fixtures';
+import {
+  enterText,
+  performAction,
+  pressButton,
+  returnAppToForeground,
+} from './support/interactions';
+import { createTestReminder } from './support/reminder-fixtures';
+import {
+  openMidnightPeriod,
+  openReminderList,
+  renderAppWithReminders,
+} from './support/reminder-interactions';
+import { relaunchApp, renderApp } from './support/render-app';
+import { MILLE_LACS, OAK_RIDGE } from './support/spot-fixtures';
+import { openSpotsTab, selectSpotAction } from './support/spot-interactions';
+
+const TODAY_REMINDER = createTestReminder(OAK_RIDGE);
+const TOMORROW_REMINDER = createTestReminder(MILLE_LACS, '2027-11-13');
+const LATER_REMINDER = createTestReminder(MILLE_LACS, '2027-11-20');
+const REMINDERS = [LATER_REMINDER, TODAY_REMINDER, TOMORROW_REMINDER];
+/** Only the Day screen has this button. */
+const DAY_SCREEN_TEXT = 'Compare this day';
+
+function getListedDates() {
+  return screen.queryAllByText(/ · (Major|Minor)$/).map(({ props }) => props.children.slice(0, 11));
+}
+
+async function editMilleLacs() {
+  const services = await renderAppWithReminders(REMINDERS);
+  await openSpotsTab();
+  await selectSpotAction('Mille Lacs', 'Edit');
+  return services;
+}
+
+describe('the list', () => {
+  async function openList(reminders = REMINDERS) {
+    const services = await renderAppWithReminders(reminders);
+    await openReminderList();
+    return services;
+  }
+
+  test('has an empty state', async () => {
+    await openList([]);
+
+    expect(screen.getByText('No upcoming reminders')).toBeOnTheScreen();
+  });
+
+  test('is in chronological order', async () => {
+    await openList();
+
+    expect(getListedDates()).toEqual(['Fri, Nov 12', 'Sat, Nov 13', 'Sat, Nov 20']);
+  });
+
+  test('omits a reminder whose time has passed', async () => {
+    await openList();
+    await returnAppToForeground({ now: '2027-11-12T21:35:00-06:00' });
+
+    expect(getListedDates()).toEqual(['Sat, Nov 13', 'Sat, Nov 20']);
+  });
+
+  test('omits an entry with invalid data', async () => {
+    await openList([TODAY_REMINDER, { ...TOMORROW_REMINDER, place: JSON.parse('{"lat":95}') }]);
+
+    expect(getListedDates()).toEqual(['Fri, Nov 12']);
+  });
+
+  test('cancels one reminder', async () => {
+    await openList();
+    await pressButton(/^Cancel reminder for Sat, Nov 13/);
+
+    expect(getListedDates()).toEqual(['Fri, Nov 12', 'Sat, Nov 20']);
+  });
+
+  test("opens a reminder's day", async () => {
+    await openList();
+    await pressButton(/^Sat, Nov 13/);
+
+    expect(screen.getByText(DAY_SCREEN_TEXT)).toBeOnTheScreen();
+    expect(screen.getByText(/^Sat(urday)?, Nov(ember)? 13 ·/)).toBeOnTheScreen();
+  });
+
+  test('shows a cancellation that was made on the Day screen', async () => {
+    await openList();
+    await pressButton(/^Fri, Nov 12/);
+    await openMidnightPeriod();
+    await pressButton('Cancel reminder');
+    await pressButton('Close');
+    await pressButton('Back');
+
+    expect(getListedDates()).toEqual(['Sat, Nov 13', 'Sat, Nov 20']);
+  });
+
+  test('recovers from a failed read', async () => {
+    const { notifications } = await renderAppWithReminders(REMINDERS);
+    notifications.failingOperation = 'list';
+    await openReminderList();
+    expect(screen.getByText("Couldn't load your reminders")).toBeOnTheScreen();
+    notifications.failingOperation = null;
+    await pressButton('Try again');
+
+    expect(getListedDates()).toHaveLength(3);
+  });
+
+  test('warns when permission is revoked', async () => {
+    const { notifications } = await openList();
+    notifications.permission = 'blocked';
+    await returnAppToForeground();
+
+    expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
+  });
+});
+
+describe('a notification tap', () => {
+  function createTappedNotifications() {
+    const notifications = new FakeNotifications();
+    notifications.simulateTap(TOMORROW_REMINDER);
+    return notifications;
+  }
+
+  test('opens its place and date', async () => {
+    const { notifications } = await renderAppWithReminders([], {
+      entitlement: LIFETIME_ENTITLEMENT,
+    });
+    await performAction(() => notifications.simulateTap(LATER_REMINDER));
+
+    expect(screen.getByText('Mille Lacs')).toBeOnTheScreen();
+    expect(screen.getByText(/^Sat(urday)?, Nov(ember)? 20 ·/)).toBeOnTheScreen();
+  });
+
+  test('is subject to the free date limit', async () => {
+    const { notifications } = await renderAppWithReminders();
+    await performAction(() => notifications.simulateTap(LATER_REMINDER));
+
+    expect(screen.getByText('This day needs Pro')).toBeOnTheScreen();
+  });
+
+  test('opens the day on a cold start, and not on the next launch', async () => {
+    const services = await renderAppWithReminders([], {
+      services: { notifications: createTappedNotifications() },
+    });
+    expect(screen.getByText(DAY_SCREEN_TEXT)).toBeOnTheScreen();
+    await relaunchApp(services);
+
+    expect(screen.queryByText(DAY_SCREEN_TEXT)).toBeNull();
+  });
+
+  test('closes an open sheet', async () => {
+    const { notifications } = await renderAppWithReminders();
+    await openMidnightPeriod();
+    await performAction(() => notifications.simulateTap(TOMORROW_REMINDER));
+
+    expect(screen.queryByText('Remind me')).toBeNull();
+    expect(screen.getByText(DAY_SCREEN_TEXT)).toBeOnTheScreen();
+  });
+
+  test('keeps an unsaved form below the day', async () => {
+    const { notifications } = await editMilleLacs();
+    await enterText('Name', 'North shore');
+    await performAction(() => notifications.simulateTap(TODAY_REMINDER));
+    expect(screen.getByText(DAY_SCREEN_TEXT)).toBeOnTheScreen();
+    await pressButton('Back');
+
+    expect(screen.getByDisplayValue('North shore')).toBeOnTheScreen();
+  });
+
+  test('asks before it closes an unsaved form that has an open sheet', async () => {
+    const { notifications } = await editMilleLacs();
+    await enterText('Name', 'North shore');
+    await pressButton(/^Time zone/);
+    await performAction(() => notifications.simulateTap(TODAY_REMINDER));
+    await pressButton('Discard');
+
+    expect(screen.getByText(DAY_SCREEN_TEXT)).toBeOnTheScreen();
+  });
+
+  test('on the welcome screen is deferred until a place is chosen', async () => {
+    await renderApp({ services: { notifications: createTappedNotifications() } });
+    await pressButton('Use current location');
+
+    expect(screen.getByText(DAY_SCREEN_TEXT)).toBeOnTheScreen();
+  });
+
+  test('with invalid data is ignored', async () => {
+    const { notifications } = await renderAppWithReminders();
+    await performAction(() => notifications.simulateTap({ date: 'tomorrow' }));
+
+    expect(screen.getByLabelText('Change place, Oak Ridge stand')).toBeOnTheScreen();
+  });
+});
+
+describe('a spot change', () => {
+  test('the delete dialog counts the reminders', async () => {
+    await editMilleLacs();
+    await pressButton('Delete spot');
+
+    expect(screen.getByText(/and 2 reminders will be canceled/)).toBeOnTheScreen();
+  });
+
+  test("a deletion cancels only that spot's reminders", async () => {
+    const { notifications } = await editMilleLacs();
+    await pressButton('Delete spot');
+    await pressButton('Delete');
+
+    expect([...notifications.pending.keys()]).toEqual([TODAY_REMINDER.id]);
+    expect(screen.getByText('Spot deleted. 2 reminders canceled.')).toBeOnTheScreen();
+  });
+
+  test('a move cancels the reminders', async () => {
+    const { notifications } = await editMilleLacs();
+    await enterText('Latitude', '46.5');
+    await pressButton('Save');
+
+    expect([...notifications.pending.keys()]).toEqual([TODAY_REMINDER.id]);
+    expect(screen.getByText('Spot saved. 2 reminders canceled.')).toBeOnTheScreen();
+  });
+
+  test('a rename updates the text', async () => {
+    const { notifications } = await editMilleLacs();
+    await enterText('Name', 'North shore');
+    await pressButton('Save');
+
+    expect(notifications.pending.get(LATER_REMINDER.id)?.title).toMatch(/ at North shore$/);
+    expect(screen.getByText('Spot saved')).toBeOnTheScreen();
+  });
+
+  test('a rename cancels the reminders whose text cannot be updated', async () => {
+    const { notifications } = await editMilleLacs();
+    notifications.failingOperation = 'schedule';
+    await enterText('Name', 'North shore');
+    await pressButton('Save');
+
+    expect(screen.getByText('Spot saved. 2 reminders canceled.')).toBeOnTheScreen();
+  });
+
+  test('a failed save keeps the reminders', async () => {
+    const { notifications, storage } = await editMilleLacs();
+    storage.shouldFailWrites = true;
+    await enterText('Latitude', '46.5');
+    await pressButton('Save');
+
+    expect(notifications.pending.size).toBe(3);
+  });
+
+  test('a failed cancellation is reported', async () => {
+    const { notifications } = await editMilleLacs();
+    notifications.failingOperation = 'cancel';
+    await enterText('Latitude', '46.5');
+    await pressButton('Save');
+
+    expect(screen.getByText(/^Spot saved. Its reminders couldn't be updated/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,47 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { FakeStorage } from '@/dev/fake-storage';
+import { createSpotPlace } from '@/domain/location/resolve-place';
+import type { Reminder } from '@/domain/reminders/reminder';
+
+import { performAction, pressButton, pressByRole } from './interactions';
+import { createNotifications } from './reminder-fixtures';
+import { renderApp } from './render-app';
+import { createSpotEntries, MILLE_LACS, OAK_RIDGE } from './spot-fixtures';
+
+/** Launches on Today at Oak Ridge, with Mille Lacs also saved and `reminders` pending. */
+export function renderAppWithReminders(
+  reminders: Reminder[] = [],
+  { settings, services, ...options }: NonNullable<Parameters<typeof renderApp>[0]> = {},
+) {
+  return renderApp({
+    ...options,
+    settings: { activePlace: createSpotPlace(OAK_RIDGE), ...settings },
+    services: {
+      storage: new FakeStorage(createSpotEntries([OAK_RIDGE, MILLE_LACS])),
+      notifications: createNotifications(reminders),
+      ...services,
+    },
+  });
+}
+
+/** Presses the timeline band, the first of the two controls that have a period's label. */
+export async function openPeriod(label: RegExp) {
+  const [band] = screen.getAllByLabelText(label);
+  await performAction(() => fireEvent.press(band));
+}
+
+/** Opens the major period from 10:05 PM on November 12 to 12:05 AM, from either date. */
+export async function openMidnightPeriod() {
+  await openPeriod(/^Major period, Friday .* to Saturday/);
+}
+
+export async function setReminder(leadMinutes: number) {
+  await pressButton(/^(Remind me|Change)$/);
+  await pressButton(new RegExp(`^${leadMinutes} minutes before`));
+}
+
+export async function openReminderList() {
+  await pressByRole('tab', 'Settings');
+  await pressButton('Reminders');
+}
