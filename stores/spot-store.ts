@@ -10,6 +10,7 @@ import {
   type IndexedSpot,
   type SpotIndex,
 } from '@/domain/spots/spot-index';
+import { yieldToEventLoop } from '@/services/run-in-batches';
 import type { StorageService } from '@/services/storage-service';
 
 import type { LoadStatus } from './create-record-store';
@@ -37,10 +38,6 @@ export function lookUpSpot(state: SpotState, id: string | null): SpotLookup {
   if (id === null) return 'missing';
   const mayExist = state.loadStatus !== 'loaded' || state.unreadableIds.includes(id);
   return findSpot(state.index, id) ?? (mayExist ? 'unavailable' : 'missing');
-}
-
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve));
 }
 
 export function createSpotStore(storage: StorageService): StoreApi<SpotState> {

@@ -10,3 +10,12 @@ export const SPOT_KIND_LABELS: Record<SpotKind, string> = {
 export function formatSpotLabel(spot: Spot): string {
   return `${spot.name}, ${SPOT_KIND_LABELS[spot.kind]}, ${formatCoordinates(spot)}`;
 }
+
+export function formatNumber(value: number): string {
+  return value.toLocaleString('en-US');
+}
+
+/** Returns "1 spot" or "5,000 spots". */
+export function formatSpotCount(count: number): string {
+  return `${formatNumber(count)} ${count === 1 ? 'spot' : 'spots'}`;
+}

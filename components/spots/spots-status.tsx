@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -7,8 +7,13 @@ import { useSpotSummary } from '@/hooks/use-spots';
 import { useStoredData } from '@/hooks/use-stored-data';
 import { useTheme } from '@/hooks/use-theme';
 
+interface SpotsStatusProps {
+  onAdd(): void;
+  onImport(): void;
+}
+
 /** What the Spots tab shows without a list: progress, a failed read, or the empty state. */
-export function SpotsStatus({ onAdd }: { onAdd(): void }): ReactElement {
+export function SpotsStatus({ onAdd, onImport }: SpotsStatusProps): ReactElement {
   const { colors } = useTheme();
   const { loadStatus, unreadableCount } = useSpotSummary();
   const { load } = useStoredData();
@@ -39,7 +44,16 @@ export function SpotsStatus({ onAdd }: { onAdd(): void }): ReactElement {
       title={unreadableCount > 0 ? 'No spots to show' : 'No spots yet – add your first'}
       message="Save a stand, a blind or a lake and get its times with one tap. Spots stay on this phone."
     >
-      <Button label="Add a spot" icon="add" onPress={onAdd} />
+      <View>
+        <Button label="Add a spot" icon="add" onPress={onAdd} />
+        <Button
+          label="Import from GPX"
+          icon="download-outline"
+          variant="text"
+          isCompact
+          onPress={onImport}
+        />
+      </View>
     </EmptyState>
   );
 }

@@ -21,9 +21,10 @@ export const deviceFiles: FileService = {
   async pickTextFile(maxByteCount) {
     // No type filter: providers report .gpx as XML, text, octet-stream or a vendor type.
     const result = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false });
-    if (result.canceled) return { status: 'cancelled' };
+    const asset = result.assets?.[0];
+    if (!asset) return { status: 'cancelled' };
 
-    const [{ uri, name, size }] = result.assets;
+    const { uri, name, size } = asset;
     const file = new File(uri);
     try {
       if ((size ?? file.size) > maxByteCount) return { status: 'tooLarge' };

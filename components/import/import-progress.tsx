@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ScrollContent } from '@/components/ui/scroll-content';
+import { Text } from '@/components/ui/text';
+import { createThemedStyles } from '@/hooks/use-theme';
+import { radii, spacing } from '@/styles/tokens';
+
+const TITLES = { parsing: 'Reading waypoints', planning: 'Looking up time zones' };
+
+interface ImportProgressProps {
+  status: keyof typeof TITLES;
+  fileName: string;
+  /** From 0 to 1. */
+  progress: number;
+  onCancel(): void;
+}
+
+export function ImportProgress({
+  status,
+  fileName,
+  progress,
+  onCancel,
+}: ImportProgressProps): ReactElement {
+  const styles = useStyles();
+  const percent = Math.round(progress * 100);
+  return (
+    <ScrollContent>
+      <EmptyState icon="document-text" title={TITLES[status]} message={fileName}>
+        <View
+          accessible
+          role="progressbar"
+          aria-label={TITLES[status]}
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={percent}
+          style={styles.progress}
+        >
+          <View style={styles.track}>
+            <View style={[styles.fill, { width: `${percent}%` }]} />
+          </View>
+          <Text variant="footnote" color="textMuted" align="center" isTabular>{`${percent}%`}</Text>
+        </View>
+        <Button label="Cancel" variant="text" onPress={onCancel} />
+      </EmptyState>
+    </ScrollContent>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  progress: { width: '75%', gap: spacing.sm },
+  track: {
+    height: 6,
+    overflow: 'hidden',
+    borderRadius: radii.full,
+    backgroundColor: colors.segmentedTrack,
+  },
+  fill: { height: '100%', borderRadius: radii.full, backgroundColor: colors.primary },
+}));

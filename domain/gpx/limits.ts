@@ -1,0 +1,3 @@
+export const MAX_GPX_MEGABYTES = 10;
+export const MAX_GPX_BYTE_COUNT = MAX_GPX_MEGABYTES * 1024 * 1024;
+export const MAX_WAYPOINT_COUNT = 5000;
