@@ -3,10 +3,12 @@ import { Platform } from 'react-native';
 
 import { deviceNotifications } from './device-notifications';
 
-// jest-expo reports Expo Go, where the library logs a push warning on import.
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+// The library cannot load here: jest-expo has no mock of its Android channel module.
 jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications'),
+  AndroidImportance: { NONE: 2, HIGH: 6 },
+  IosAuthorizationStatus: { PROVISIONAL: 3 },
+  PermissionStatus: { GRANTED: 'granted' },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
   addNotificationResponseReceivedListener: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
@@ -23,8 +25,9 @@ jest.mock('expo-notifications', () => ({
 const library = jest.mocked(Notifications);
 const { AndroidImportance, IosAuthorizationStatus } = Notifications;
 const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
-const DATA = { leadMinutes: 15 };
-const PENDING_REQUEST = { identifier: 'first', content: { data: DATA } };
+const DATA = { spotName: null };
+const ENCODED_DATA = { json: '{"spotName":null}' };
+const PENDING_REQUEST = { identifier: 'first', content: { data: ENCODED_DATA } };
 const RESPONSE = {
   notification: { date: 1, request: PENDING_REQUEST },
 } as unknown as Notifications.NotificationResponse;
@@ -90,7 +93,7 @@ test('schedules a date trigger on the channel, under the given id', async () => 
 
   expect(library.scheduleNotificationAsync).toHaveBeenCalledWith({
     identifier: 'first',
-    content: { title: 'Title', body: 'Body', data: DATA, sound: true },
+    content: { title: 'Title', body: 'Body', data: ENCODED_DATA, sound: true },
     trigger: { type: 'date', date: 1000, channelId: 'reminders' },
   });
 });
@@ -106,6 +109,15 @@ test('lists the id and data of pending requests', async () => {
   library.getAllScheduledNotificationsAsync.mockResolvedValue([request]);
 
   expect(await deviceNotifications.listPending()).toEqual([{ id: 'first', data: DATA }]);
+});
+
+test('lists null for data in another format', async () => {
+  const request = { identifier: 'other', content: { data: {} } };
+  library.getAllScheduledNotificationsAsync.mockResolvedValue([
+    request as Notifications.NotificationRequest,
+  ]);
+
+  expect(await deviceNotifications.listPending()).toEqual([{ id: 'other', data: null }]);
 });
 
 test('cancels by id', async () => {

@@ -11,6 +11,20 @@ function loadLibrary(): typeof ExpoNotifications {
   return require('expo-notifications');
 }
 
+/** Data travels as one JSON string: iOS stores it as a property list, which has no null. */
+function encodeData(data: Record<string, unknown>): { json: string } {
+  return { json: JSON.stringify(data) };
+}
+
+/** Returns null for content that `encodeData` did not produce. */
+function decodeData({ data }: ExpoNotifications.NotificationContent): unknown {
+  try {
+    return JSON.parse(String(data?.json));
+  } catch {
+    return null;
+  }
+}
+
 /** Idempotent: Android keeps the user's changes to a channel that already exists. */
 async function createAndroidChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
@@ -58,7 +72,10 @@ export const deviceNotifications: NotificationService = {
 
   async listPending() {
     const requests = await loadLibrary().getAllScheduledNotificationsAsync();
-    return requests.map(({ identifier, content }) => ({ id: identifier, data: content.data }));
+    return requests.map(({ identifier, content }) => ({
+      id: identifier,
+      data: decodeData(content),
+    }));
   },
 
   async schedule({ id, title, body, triggerAtMs, data }) {
@@ -66,7 +83,7 @@ export const deviceNotifications: NotificationService = {
     await createAndroidChannel();
     await scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, data, sound: true },
+      content: { title, body, data: encodeData(data), sound: true },
       trigger: {
         type: SchedulableTriggerInputTypes.DATE,
         date: triggerAtMs,
@@ -101,7 +118,7 @@ export const deviceNotifications: NotificationService = {
       const deliveryKey = `${notification.request.identifier}@${notification.date}`;
       if (deliveryKey === lastDeliveryKey) return;
       lastDeliveryKey = deliveryKey;
-      listener(notification.request.content.data);
+      listener(decodeData(notification.request.content));
     }
 
     const subscription = library.addNotificationResponseReceivedListener(handleResponse);
