@@ -6,7 +6,7 @@ import {
   OAK_RIDGE,
 } from '@/tests/support/spot-fixtures';
 
-import { getSpotKey } from './spot-records';
+import { getSpotKey, listSpotIds, readSpots } from './spot-records';
 import { createSpotStore, lookUpSpot, READ_BATCH_SIZE } from './spot-store';
 import { serializeRecord } from './stored-record';
 
@@ -67,4 +67,41 @@ test('nothing is written while reads fail', async () => {
 
   await expect(store.getState().saveSpots([MILLE_LACS])).rejects.toThrow('the read failed');
   expect(Object.fromEntries(storage.entries)).toEqual(createSpotEntries([OAK_RIDGE]));
+});
+
+describe('a failed write that the device retains', () => {
+  async function readStoredSpots(storage: FakeStorage) {
+    return (await readSpots(storage, await listSpotIds(storage))).spots;
+  }
+
+  /** Applies each change before it rejects, as AsyncStorage does on iOS when the disk is full. */
+  function createRetainingFixture() {
+    const { storage, store } = createFixture();
+    jest.spyOn(storage, 'writeEntries').mockImplementation(async (entries) => {
+      for (const [key, value] of entries) storage.entries.set(key, value);
+      throw new Error('The disk is full.');
+    });
+    jest.spyOn(storage, 'removeEntry').mockImplementation(async (key) => {
+      storage.entries.delete(key);
+      throw new Error('The disk is full.');
+    });
+    return { storage, store };
+  }
+
+  test.each([
+    ['an import', createTestSpots(3)],
+    ['an edit', [{ ...OAK_RIDGE, name: 'Renamed' }]],
+  ])('is reverted after %s', async (_description, spots) => {
+    const { storage, store } = createRetainingFixture();
+
+    await expect(store.getState().saveSpots(spots)).rejects.toThrow('The disk is full.');
+    expect(await readStoredSpots(storage)).toEqual([OAK_RIDGE]);
+  });
+
+  test('is reverted after a deletion', async () => {
+    const { storage, store } = createRetainingFixture();
+
+    await expect(store.getState().deleteSpot(OAK_RIDGE.id)).rejects.toThrow('The disk is full.');
+    expect(await readStoredSpots(storage)).toEqual([OAK_RIDGE]);
+  });
 });

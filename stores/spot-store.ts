@@ -71,19 +71,28 @@ export function createSpotStore(storage: StorageService): StoreApi<SpotState> {
       if (get().loadStatus !== 'loaded') throw new Error('Cannot write spots: the read failed.');
     }
 
+    /** Makes the records of `ids` agree with `index`: rewrites those in it and removes the rest. */
+    async function restoreRecords(ids: readonly string[]): Promise<void> {
+      const indexedSpots = new Map(get().index.map(({ spot }) => [spot.id, spot]));
+      await Promise.all(
+        ids.map((id) => {
+          const spot = indexedSpots.get(id);
+          return spot
+            ? storage.writeEntries([createSpotEntry(spot)])
+            : storage.removeEntry(getSpotKey(id));
+        }),
+      );
+    }
+
     /**
      * On iOS a failed write stays in AsyncStorage's memory and is stored with the next successful
-     * one. Writing the previous records back undoes a failed edit or removal, even if that fails too.
+     * one. `restoreRecords` reverts that memory, even if its own writes fail too.
      */
     async function revertOnFailure(write: Promise<void>, ids: readonly string[]): Promise<void> {
       try {
         await write;
       } catch (error) {
-        const idSet = new Set(ids);
-        const previousEntries = get()
-          .index.filter(({ spot }) => idSet.has(spot.id))
-          .map(({ spot }) => createSpotEntry(spot));
-        if (previousEntries.length > 0) await storage.writeEntries(previousEntries);
+        await restoreRecords(ids);
         throw error;
       }
     }

@@ -7,7 +7,7 @@ import type { GpxContents } from './parse-gpx';
 import type { Waypoint } from './waypoint';
 
 export interface ImportCandidate extends Waypoint {
-  /** Assigned once, so that a retry overwrites a failed write that the device stored anyway. */
+  /** The id of the spot that this candidate becomes. */
   id: string;
   timeZone: string;
   /** A different saved spot at the same coordinates, which may be this one after an edit. */
