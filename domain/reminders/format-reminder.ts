@@ -9,9 +9,9 @@ import type { Reminder } from './reminder';
 const PERIOD_TITLES: Record<PeriodKind, string> = { major: 'Major period', minor: 'Minor period' };
 
 /** Never includes coordinates: a lock screen is public. */
-export function formatNotificationTitle({ period, spotName }: Reminder): string {
+export function formatNotificationTitle({ period, publicName }: Reminder): string {
   const title = PERIOD_TITLES[period.kind];
-  return spotName === null ? title : `${title} at ${spotName}`;
+  return publicName === null ? title : `${title} at ${publicName}`;
 }
 
 /** Gives clock times and no countdown, because Android can deliver late. */

@@ -1,3 +1,4 @@
+import { getPublicPlaceName } from '@/domain/location/public-place-name';
 import { createSpotPlace } from '@/domain/location/resolve-place';
 import type { Spot } from '@/domain/spots/spot';
 
@@ -13,5 +14,10 @@ export function reconcileReminder(reminder: Reminder, spot: Spot): Reminder | nu
   const hasZoneChanged = place.timeZone !== spot.timeZone;
   if (hasZoneChanged && display.zone === place.timeZone) return null;
   if (!hasZoneChanged && spotName === spot.name) return reminder;
-  return { ...reminder, place: createSpotPlace(spot), spotName: spot.name };
+  return {
+    ...reminder,
+    place: createSpotPlace(spot),
+    spotName: spot.name,
+    publicName: getPublicPlaceName({ spot }),
+  };
 }

@@ -3,6 +3,7 @@ import { MS_PER_DAY, MS_PER_MINUTE, toEpochMs, toIsoInstant } from '@/domain/tim
 import { createTestReminder } from '@/tests/support/reminder-fixtures';
 import { OAK_RIDGE } from '@/tests/support/spot-fixtures';
 
+import { formatNotificationTitle } from './format-reminder';
 import { reconcileReminder } from './reconcile-reminder';
 import { findReminder, parseReminder } from './reminder';
 
@@ -56,4 +57,18 @@ test('a zone change keeps a reminder whose text is in another zone', () => {
   expect(reconcileReminder(reminder, { ...OAK_RIDGE, timeZone: 'America/Denver' })).toMatchObject({
     place: { timeZone: 'America/Denver' },
   });
+});
+
+test.each([
+  ['Oak Ridge stand', 'Major period at Oak Ridge stand'],
+  ['45.1234, -93.5678', 'Major period'],
+  ['N45 07.404 W93 34.068', 'Major period'],
+])('the notification for a spot named %j has the title %j', (name, expectedTitle) => {
+  expect(formatNotificationTitle(createTestReminder({ ...OAK_RIDGE, name }))).toBe(expectedTitle);
+});
+
+test('renaming a spot to its coordinates removes the name from the notification', () => {
+  const reminder = reconcileReminder(REMINDER, { ...OAK_RIDGE, name: '45.1234, -93.5678' });
+
+  expect(reminder && formatNotificationTitle(reminder)).toBe('Major period');
 });

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { Period } from '@/domain/forecast/types';
 import { placeSchema, type Place } from '@/domain/location/place';
+import { getPublicPlaceName } from '@/domain/location/public-place-name';
 import type { ResolvedPlace } from '@/domain/location/resolve-place';
 import { MS_PER_MINUTE, toEpochMs } from '@/domain/time/instant';
 import type { Interval, TimeDisplay } from '@/domain/time/types';
@@ -24,6 +25,8 @@ const reminderSchema = z.object({
   place: placeSchema,
   /** Null for a current or manual place. */
   spotName: z.string().nullable(),
+  /** The name in the notification's title. Also null if `spotName` reveals coordinates. */
+  publicName: z.string().nullable(),
   period: z.object({
     kind: z.enum(['major', 'minor']),
     centerEvent: z.enum(['overhead', 'underfoot', 'rise', 'set']),
@@ -51,6 +54,7 @@ export function createReminder(
     id: `${placeKey}_${centerEvent}_${toEpochMs(start)}`,
     place,
     spotName: spot?.name ?? null,
+    publicName: getPublicPlaceName({ spot }),
     period: { kind, centerEvent, start, end },
     leadMinutes,
     display,
