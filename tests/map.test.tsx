@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { ClipPath } from 'react-native-svg';
 
 import { enterText, performAction, pressAndroidBack, pressButton } from './support/interactions';
 import { openSpotsTab, renderAppWithSpots } from './support/spot-interactions';
@@ -103,6 +104,21 @@ test('a pinch zooms about its focal point', async () => {
 
   // The center moves halfway to the focal point, which is 360 / 1024 degrees east.
   expect(screen.getByText('45° N, 92.64844° W')).toBeOnTheScreen();
+});
+
+test('the clip path is remounted when the tile extent changes', async () => {
+  await openForm();
+  await openPicker();
+  const previousClipPath = screen.UNSAFE_getByType(ClipPath).instance;
+
+  await performAction(() =>
+    fireGestureHandler(
+      getByGestureTestId('map-pinch'),
+      [1, 1, 2].map((scale) => ({ focalX: 195, focalY: 300, scale })),
+    ),
+  );
+
+  expect(screen.UNSAFE_getByType(ClipPath).instance === previousClipPath).toBe(false);
 });
 
 test('Cancel discards a dropped pin', async () => {

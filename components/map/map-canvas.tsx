@@ -42,7 +42,8 @@ export function MapCanvas({ frame, obstacles, pinPoint }: MapCanvasProps): React
     >
       <Svg {...canvas} viewBox={`${left} ${top} ${canvas.width} ${canvas.height}`}>
         <Defs>
-          <ClipPath id={clipId}>
+          {/* Android caches a ClipPath's geometry and ignores prop changes, so `key` remounts it. */}
+          <ClipPath key={clipSize} id={clipId}>
             <Rect x={-TILE_OVERLAP} y={-TILE_OVERLAP} width={clipSize} height={clipSize} />
           </ClipPath>
         </Defs>
