@@ -7,7 +7,7 @@ export const browserFiles: FileService = {
   async pickTextFile(maxByteCount) {
     const { assets } = await getDocumentAsync({ base64: false });
     const file = assets?.[0]?.file;
-    if (!file) return { status: 'cancelled' };
+    if (!file) return { status: 'canceled' };
     if (file.size > maxByteCount) return { status: 'tooLarge' };
     return { status: 'picked', name: file.name, text: await file.text() };
   },

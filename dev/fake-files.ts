@@ -9,7 +9,7 @@ export class FakeFiles implements FileService {
   sharedFiles: TextFile[] = [];
 
   async pickTextFile(maxByteCount: number): Promise<PickFileResult> {
-    if (!this.pickedFile) return { status: 'cancelled' };
+    if (!this.pickedFile) return { status: 'canceled' };
     const { name, text, byteCount = text.length } = this.pickedFile;
     if (byteCount > maxByteCount) return { status: 'tooLarge' };
     if (this.shouldFailReads) throw new Error(`Simulated read failure for ${name}.`);

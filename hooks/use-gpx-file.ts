@@ -23,8 +23,8 @@ interface GpxFile {
   pickFile(): Promise<void>;
 }
 
-/** The share of the progress bar that parsing fills; planning fills the rest. */
-const PARSING_SHARE = 0.75;
+/** The fraction of the progress bar that parsing fills; planning fills the rest. */
+const PARSING_FRACTION = 0.75;
 
 /** Picks a GPX file and plans its import. The work stops when the caller unmounts. */
 export function useGpxFile(): GpxFile {
@@ -40,7 +40,7 @@ export function useGpxFile(): GpxFile {
     const result = await runInBatches(createParseTask(text), {
       signal,
       onProgress: (fraction) =>
-        setState({ status: 'parsing', fileName, progress: fraction * PARSING_SHARE }),
+        setState({ status: 'parsing', fileName, progress: fraction * PARSING_FRACTION }),
     });
     if (!result) return;
     if (!result.ok) return setState({ status: 'failed', failure: result.errorCode, fileName });
@@ -55,7 +55,7 @@ export function useGpxFile(): GpxFile {
     const plan = await runInBatches(task, {
       signal,
       onProgress(fraction) {
-        const progress = PARSING_SHARE + fraction * (1 - PARSING_SHARE);
+        const progress = PARSING_FRACTION + fraction * (1 - PARSING_FRACTION);
         setState({ status: 'planning', fileName, progress });
       },
     });

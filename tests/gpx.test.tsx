@@ -6,7 +6,7 @@ import type { Spot } from '@/domain/spots/spot';
 import { getSpotKey, listSpotIds, readSpots } from '@/stores/spot-records';
 
 import { LIFETIME_ENTITLEMENT } from './support/entitlement-fixtures';
-import { createWaypointGpx, MIXED_GPX } from './support/gpx-fixtures';
+import { createGpx, createWaypointGpx, createWpt, MIXED_GPX } from './support/gpx-fixtures';
 import { advanceTime, performAction, pressButton, pressByRole } from './support/interactions';
 import { relaunchApp } from './support/render-app';
 import {
@@ -55,6 +55,14 @@ describe('preview', () => {
         'Skipped: 1 already saved, 1 repeated in the file, 1 with invalid coordinates.',
       ),
     ).toBeOnTheScreen();
+  });
+
+  test('a file chosen after one with nothing to add starts selected', async () => {
+    const { files } = await openPreview({ text: createGpx(createWpt(OAK_RIDGE.name)) });
+    files.pickedFile = { name: 'river.gpx', text: MIXED_GPX };
+    await pressButton('Choose another file');
+
+    expect(screen.getByText('4 of 4 selected')).toBeOnTheScreen();
   });
 
   test('leaving it saves nothing', async () => {
@@ -176,7 +184,7 @@ describe('refused files', () => {
     expect(screen.getByText("Couldn't read this file")).toBeOnTheScreen();
   });
 
-  test('a cancelled picker keeps the prompt', async () => {
+  test('a canceled picker keeps the prompt', async () => {
     const { files } = await openImport();
     files.pickedFile = null;
     await pressButton('Choose a file');

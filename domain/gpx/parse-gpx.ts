@@ -17,7 +17,7 @@ export type GpxResult = ParseResult<GpxContents, GpxErrorCode>;
 
 /** Characters parsed per batch: a few frames of work without a JIT. */
 const BATCH_LENGTH = 32_000;
-/** Characters at each end of the file that are searched to explain a syntax error. */
+/** Characters at each end of the file that are searched to classify a syntax error. */
 const EDGE_LENGTH = 1000;
 const SEGMENT_START_TAG = '<trkseg>';
 const SEGMENT_END_TAG_PREFIX = '</trkseg';
@@ -34,7 +34,7 @@ function findSegmentEnd(text: string, offset: number): number {
   return tagIndex === -1 ? offset : tagIndex;
 }
 
-function explainSyntaxError(text: string, reader: GpxReader): GpxErrorCode {
+function classifySyntaxError(text: string, reader: GpxReader): GpxErrorCode {
   // UTF-16 that was decoded as UTF-8 has a NUL after each ASCII character.
   if (text.slice(0, EDGE_LENGTH).includes('g\0p\0x\0')) return 'notUtf8';
   const hasStartTag = /<([\w.-]+:)?gpx\b/.test(text.slice(0, EDGE_LENGTH));
@@ -73,7 +73,7 @@ export function* createParseTask(fileText: string): BatchedTask<GpxResult> {
     }
     reader.parser.close();
   } catch {
-    return { ok: false, errorCode: reader.findRefusal() ?? explainSyntaxError(text, reader) };
+    return { ok: false, errorCode: reader.findRefusal() ?? classifySyntaxError(text, reader) };
   }
 
   if (reader.countElements() === 0) return { ok: false, errorCode: 'noWaypoints' };

@@ -45,7 +45,7 @@ test.each([6, undefined])(
 test('closing the picker is not an error', async () => {
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
 
-  expect(await deviceFiles.pickTextFile(6)).toEqual({ status: 'cancelled' });
+  expect(await deviceFiles.pickTextFile(6)).toEqual({ status: 'canceled' });
 });
 
 test('the iOS copy of a picked file is deleted and the Android original is kept', async () => {

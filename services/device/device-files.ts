@@ -22,7 +22,7 @@ export const deviceFiles: FileService = {
     // No type filter: providers report .gpx as XML, text, octet-stream or a vendor type.
     const result = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false });
     const asset = result.assets?.[0];
-    if (!asset) return { status: 'cancelled' };
+    if (!asset) return { status: 'canceled' };
 
     const { uri, name, size } = asset;
     const file = new File(uri);
