@@ -18,6 +18,13 @@ export const browserServices: Services = {
     async shareText(text) {
       console.info(`On a phone, this opens the share sheet with:\n${text}`);
     },
+    setAccessibilityFocus(view) {
+      // A browser has one focus, so moving it would interrupt typing. A phone has two.
+      if (!(view instanceof HTMLElement) || document.activeElement instanceof HTMLInputElement)
+        return;
+      if (!view.hasAttribute('tabindex')) view.tabIndex = -1;
+      view.focus({ preventScroll: true });
+    },
     setColorScheme(colorScheme) {
       document.documentElement.style.colorScheme = colorScheme ?? 'light dark';
     },

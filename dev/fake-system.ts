@@ -1,3 +1,5 @@
+import type { HostInstance } from 'react-native';
+
 import type { RegionalSettings, SystemService } from '@/services/system-service';
 
 /** Serves mutable regional settings and records every other call. */
@@ -7,6 +9,7 @@ export class FakeSystem implements SystemService {
   openAppSettingsCount = 0;
   selectionHapticCount = 0;
   sharedTexts: string[] = [];
+  focusedView: HostInstance | null = null;
   private uuidCount = 0;
 
   constructor(overrides: Partial<RegionalSettings> = {}) {
@@ -36,6 +39,10 @@ export class FakeSystem implements SystemService {
 
   playSelectionHaptic(): void {
     this.selectionHapticCount += 1;
+  }
+
+  setAccessibilityFocus(view: HostInstance): void {
+    this.focusedView = view;
   }
 
   createUuid(): string {

@@ -1,3 +1,5 @@
+import type { HostInstance } from 'react-native';
+
 import type { ClockFormat } from '@/domain/time/types';
 
 export interface RegionalSettings {
@@ -19,6 +21,8 @@ export interface SystemService {
   shareText(text: string): Promise<void>;
   /** Plays the selection haptic. Never throws or rejects. */
   playSelectionHaptic(): void;
+  /** Moves the screen reader's focus to `view`, unless it has been unmounted. */
+  setAccessibilityFocus(view: HostInstance): void;
   /** Returns a random version 4 UUID. */
   createUuid(): string;
 }

@@ -38,6 +38,9 @@ const lightColors = {
   huntingBadge: '#FDF1D6',
   onHuntingBadge: '#7A4E06',
   segmentedTrack: palette.sand,
+  infoToast: '#1E7268',
+  errorToast: '#B33F37',
+  onToast: palette.white,
   scrim: '#06171A80',
 };
 

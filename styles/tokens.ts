@@ -7,6 +7,10 @@ export const radii = { input: 12, tile: 14, card: 20, sheet: 24, full: 999 } as 
 /** Minimum width and height of a touch target, in dp. */
 export const MIN_TOUCH_TARGET = 44;
 
+export const MAX_FONT_SCALE = 2;
+/** For titles and controls in headers, which do not scroll away. */
+export const MAX_HEADER_FONT_SCALE = 1.3;
+
 export const typography = {
   display: { fontSize: 30, lineHeight: 36, fontWeight: '800', letterSpacing: -0.5 },
   headline: { fontSize: 26, lineHeight: 32, fontWeight: '800', letterSpacing: -0.4 },

@@ -8,6 +8,7 @@ import { countDaylightMajorMinutes } from '@/domain/periods/daylight-majors';
 import { formatTime } from '@/domain/time/format-time';
 import type { IsoInstant, TimeDisplay } from '@/domain/time/types';
 import type { CompareSlot } from '@/hooks/use-compare-slot';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { spacing } from '@/styles/tokens';
 
 interface RowDefinition {
@@ -45,6 +46,7 @@ interface ComparisonTableProps {
 }
 
 export function ComparisonTable({ slots, caption }: ComparisonTableProps): ReactElement {
+  const styles = useTableStyles();
   return (
     <RowGroup>
       <View accessible style={styles.row}>
@@ -63,6 +65,7 @@ export function ComparisonTable({ slots, caption }: ComparisonTableProps): React
 }
 
 function TableRow({ row, slots }: { row: RowDefinition; slots: CompareSlot[] }): ReactElement {
+  const styles = useTableStyles();
   const cells = slots.map(({ column, forecast, display }) => ({
     column,
     value: forecast ? row.formatValue(forecast, display) : '–',
@@ -75,7 +78,7 @@ function TableRow({ row, slots }: { row: RowDefinition; slots: CompareSlot[] }):
       aria-label={[row.label, ...cellLabels].join(', ')}
       style={styles.row}
     >
-      <Text variant="bodySmall" color="textMuted" maxFontSizeMultiplier={1.3} style={styles.label}>
+      <Text variant="bodySmall" color="textMuted" style={styles.label}>
         {row.label}
       </Text>
       {cells.map(({ column, value }) => (
@@ -86,13 +89,14 @@ function TableRow({ row, slots }: { row: RowDefinition; slots: CompareSlot[] }):
 }
 
 function ValueCell({ value }: { value: string }): ReactElement {
+  const styles = useTableStyles();
   return (
-    // Three columns of larger text would break a time across lines.
+    // Two columns of larger text would break a time across lines.
     <Text
       variant="labelStrong"
       align="right"
       isTabular
-      maxFontSizeMultiplier={1.3}
+      maxFontSizeMultiplier={1.7}
       style={styles.value}
     >
       {value}
@@ -111,7 +115,18 @@ function formatPolarSun({ sunrise, sunset, daylightIntervals }: DayForecast): st
   return daylightIntervals.length > 0 ? 'Up all day' : 'Down all\u00A0day';
 }
 
-const styles = StyleSheet.create({
+function useTableStyles(): typeof inlineStyles | typeof stackedStyles {
+  return useHasLargeText() ? stackedStyles : inlineStyles;
+}
+
+/** The label takes a line of its own, above the values. */
+const stackedStyles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: spacing.sm },
+  label: { width: '100%' },
+  value: { width: '50%', textAlign: 'left' },
+});
+
+const inlineStyles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm },
   label: { flex: 1 },
   value: { width: 88, paddingLeft: spacing.sm },

@@ -7,6 +7,7 @@ import { Touchable } from '@/components/ui/touchable';
 import type { DayForecast } from '@/domain/forecast/types';
 import { formatZoneCity } from '@/domain/time/format-zone';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { MIN_TOUCH_TARGET, spacing } from '@/styles/tokens';
 
@@ -28,12 +29,16 @@ export function DaySummary({
 }: DaySummaryProps): ReactElement {
   const formatDate = useDateFormatter();
   const isNarrow = useIsNarrowWindow();
-  const zoneLabel = `${formatZoneCity(forecast.zone)} time`.replaceAll(' ', '\u00A0');
+  const hasLargeText = useHasLargeText();
+  const zoneLabel = `· ${formatZoneCity(forecast.zone)} time`;
+  // The zone wraps as a whole, except in large text, where it can be wider than the screen.
+  const space = hasLargeText ? ' ' : '\u00A0';
+  const moonTextAlign = hasLargeText ? 'left' : 'center';
   return (
-    <View style={styles.summary}>
-      <View style={styles.ratingColumn}>
+    <View style={hasLargeText ? styles.stackedSummary : styles.summary}>
+      <View style={!hasLargeText && styles.ratingColumn}>
         <Text variant="footnoteStrong" color="onHeaderMuted">
-          {`${formatDate(forecast.date)} ·\u00A0${zoneLabel}`}
+          {`${formatDate(forecast.date)} ${zoneLabel.replaceAll(' ', space)}`}
         </Text>
         <View style={styles.ratingRow}>
           <Text role="heading" variant="display" color="onHeader">
@@ -41,7 +46,7 @@ export function DaySummary({
           </Text>
           <RatingStars rating={forecast.rating} size={22} variant="header" />
         </View>
-        <View style={styles.links}>
+        <View style={[styles.links, !hasLargeText && styles.raisedLinks]}>
           <Touchable label="Why this rating" onPress={onExplainPress} style={styles.link}>
             <Text variant="label" color="headerLink" style={styles.linkText}>
               Why this rating
@@ -58,13 +63,13 @@ export function DaySummary({
           </Touchable>
         </View>
       </View>
-      <View accessible style={styles.moonColumn}>
+      <View accessible style={hasLargeText ? styles.moonRow : styles.moonColumn}>
         <ForecastMoon forecast={forecast} size={54} hasGlow />
-        <View>
-          <Text variant="captionStrong" color="onHeaderMuted" align="center">
+        <View style={styles.moonText}>
+          <Text variant="captionStrong" color="onHeaderMuted" align={moonTextAlign}>
             {forecast.phaseName}
           </Text>
-          <Text variant="captionStrong" color="onHeaderMuted" align="center">
+          <Text variant="captionStrong" color="onHeaderMuted" align={moonTextAlign}>
             {`${Math.round(forecast.illumination * 100)}% lit`}
           </Text>
         </View>
@@ -75,6 +80,7 @@ export function DaySummary({
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', gap: spacing.sm },
+  stackedSummary: { gap: spacing.xs, paddingBottom: spacing.sm },
   ratingColumn: { flex: 1 },
   ratingRow: {
     flexDirection: 'row',
@@ -82,7 +88,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, marginTop: -spacing.sm },
+  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
+  raisedLinks: { marginTop: -spacing.sm },
   link: {
     minWidth: MIN_TOUCH_TARGET,
     maxWidth: '100%',
@@ -92,5 +99,7 @@ const styles = StyleSheet.create({
     gap: 2,
   },
   linkText: { flexShrink: 1 },
+  moonRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  moonText: { flexShrink: 1 },
   moonColumn: { minWidth: 92, maxWidth: '40%', alignItems: 'center', gap: spacing.xs },
 });

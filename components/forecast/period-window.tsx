@@ -7,6 +7,7 @@ import { formatWeekday } from '@/domain/time/format-date';
 import { formatTime } from '@/domain/time/format-time';
 import type { CalendarDate, IsoInstant, TimeDisplay } from '@/domain/time/types';
 import { getDateInZone } from '@/domain/time/zone';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 import { radii, spacing } from '@/styles/tokens';
@@ -30,6 +31,7 @@ interface PeriodWindowProps {
 export function PeriodWindow({ period, date, display }: PeriodWindowProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const timeVariant = useIsNarrowWindow() ? 'title' : 'headline';
 
   function appendWeekday(label: string, instant: IsoInstant): string {
@@ -49,7 +51,7 @@ export function PeriodWindow({ period, date, display }: PeriodWindowProps): Reac
             {formatTime(period.start, display)}
           </Text>
         </View>
-        <View accessible style={styles.end}>
+        <View accessible style={!hasLargeText && styles.end}>
           <Text variant="overline" color="textMuted">
             {appendWeekday('Ends', period.end)}
           </Text>

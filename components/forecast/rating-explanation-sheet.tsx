@@ -10,6 +10,7 @@ import type { DayForecast } from '@/domain/forecast/types';
 import type { ResolvedPlace } from '@/domain/location/resolve-place';
 import type { TimeDisplay } from '@/domain/time/types';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { radii, spacing } from '@/styles/tokens';
 
@@ -90,9 +91,10 @@ interface PointsRowProps {
 
 function PointsRow({ title, points, sentences, badge }: PointsRowProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
-    <View style={styles.row}>
-      {badge}
+    <View style={[styles.row, hasLargeText && styles.stackedRow]}>
+      {!hasLargeText && badge}
       <View accessible style={styles.description}>
         <Text variant="bodyStrong">{title}</Text>
         {sentences.map((sentence) => (
@@ -115,7 +117,8 @@ function PointsRow({ title, points, sentences, badge }: PointsRowProps): ReactEl
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xs },
-  description: { flex: 1, gap: 2 },
+  stackedRow: { flexDirection: 'column', alignItems: 'stretch', gap: spacing.xs },
+  description: { flexShrink: 1, flexGrow: 1, gap: 2 },
   moonBadge: {
     width: ICON_BADGE_SIZE,
     height: ICON_BADGE_SIZE,

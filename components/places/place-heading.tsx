@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import type { ResolvedPlace } from '@/domain/location/resolve-place';
-import { MIN_TOUCH_TARGET, spacing } from '@/styles/tokens';
+import { MAX_HEADER_FONT_SCALE, MIN_TOUCH_TARGET, spacing } from '@/styles/tokens';
 
 import { formatPlaceName, getPlaceIcon } from './place-text';
 
@@ -18,7 +18,7 @@ export function PlaceHeading({ place }: { place: ResolvedPlace }): ReactElement 
         variant="heading"
         color="onHeader"
         numberOfLines={2}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         style={styles.name}
       >
         {formatPlaceName(place)}

@@ -24,7 +24,8 @@ export function PlaceSources({ selectedPlace, actions }: PlaceSourcesProps): Rea
   const lastFixLabel = useLastFixLabel() ?? 'One GPS fix, no signal needed';
   const isLocating = actions.locationStatus === 'locating';
   const isManual = selectedPlace.type === 'manual';
-  const selectionMark = useIsLastFix(selectedPlace) && <Icon name="checkmark-circle" size={24} />;
+  const isLastFix = useIsLastFix(selectedPlace);
+  const selectionMark = isLastFix && <Icon name="checkmark-circle" size={24} />;
   return (
     <View>
       {actions.locationStatus === 'unavailable' && (
@@ -37,6 +38,7 @@ export function PlaceSources({ selectedPlace, actions }: PlaceSourcesProps): Rea
         trailing={
           isLocating ? <ActivityIndicator aria-hidden color={colors.primary} /> : selectionMark
         }
+        accessibilityState={{ selected: isLastFix }}
         aria-busy={isLocating}
         disabled={isLocating}
         onPress={actions.requestLocation}
@@ -53,6 +55,7 @@ export function PlaceSources({ selectedPlace, actions }: PlaceSourcesProps): Rea
             <Icon name="chevron-forward" color="text" />
           )
         }
+        accessibilityState={{ selected: isManual }}
         onPress={actions.openCoordinateEntry}
       />
     </View>

@@ -31,7 +31,7 @@ export function ProStatusCard(): ReactElement {
     <>
       <Moon phaseAngle={isPro ? FULL_MOON_ANGLE : CRESCENT_ANGLE} size={44} hasGlow />
       <View style={styles.text}>
-        <Text variant="title" color="onHeader">
+        <Text variant="title" color="onHeader" maxFontSizeMultiplier={1.5}>
           {title}
         </Text>
         <Text variant="bodySmall" color="onHeaderMuted">

@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { formatPeriodLabel } from '@/components/forecast/period-text';
 import type { DayForecast, Period } from '@/domain/forecast/types';
 import type { TimeDisplay } from '@/domain/time/types';
+import { recordPressedControl } from '@/hooks/use-modal-focus';
 import { artworkColors } from '@/styles/artwork-colors';
 import { radii, spacing } from '@/styles/tokens';
 
@@ -77,7 +78,10 @@ export function Timeline({
             testID="timeline-band"
             role="button"
             aria-label={formatPeriodLabel(period, display)}
-            onPress={() => onPeriodPress(period)}
+            onPress={(event) => {
+              recordPressedControl(event);
+              onPeriodPress(period);
+            }}
             style={({ pressed }) => [
               styles.target,
               pressed && styles.pressedTarget,

@@ -1,20 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-  type SharedValue,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { createThemedStyles } from '@/hooks/use-theme';
-import { durationsMs, radii, spacing } from '@/styles/tokens';
+import { durationsMs, MAX_HEADER_FONT_SCALE, radii, spacing } from '@/styles/tokens';
 
 import { IconButton } from './icon-button';
-import { ModalLayer } from './modal-layer';
+import { ModalLayer, type ModalPanelProps } from './modal-layer';
 import { Text } from './text';
 
 const DISMISS_DISTANCE = 80;
@@ -40,7 +35,9 @@ export function BottomSheet(props: BottomSheetProps): ReactElement {
       isOpen={props.isOpen}
       label={props.title}
       onClose={props.onClose}
-      renderContent={(progress) => <SheetPanel {...props} progress={progress} />}
+      renderContent={(progress, titleRef) => (
+        <SheetPanel {...props} progress={progress} titleRef={titleRef} />
+      )}
     />
   );
 }
@@ -51,8 +48,9 @@ function SheetPanel({
   onClose,
   layout = 'scroll',
   progress,
+  titleRef,
   children,
-}: BottomSheetProps & { progress: SharedValue<number> }): ReactElement {
+}: BottomSheetProps & ModalPanelProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const panelHeight = useSharedValue(useWindowDimensions().height);
@@ -81,11 +79,16 @@ function SheetPanel({
             <View style={styles.handle} />
             <View style={styles.titleRow}>
               <View style={styles.titles}>
-                <Text role="heading" variant="title">
+                <Text
+                  ref={titleRef}
+                  role="heading"
+                  variant="title"
+                  maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                >
                   {title}
                 </Text>
                 {subtitle && (
-                  <Text variant="bodySmall" color="textMuted">
+                  <Text variant="bodySmall" color="textMuted" maxFontSizeMultiplier={1.5}>
                     {subtitle}
                   </Text>
                 )}

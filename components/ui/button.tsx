@@ -2,9 +2,16 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
+import { recordPressedControl } from '@/hooks/use-modal-focus';
 import { useTheme } from '@/hooks/use-theme';
 import type { ColorName } from '@/styles/themes';
-import { MIN_TOUCH_TARGET, radii, spacing } from '@/styles/tokens';
+import {
+  MAX_FONT_SCALE,
+  MAX_HEADER_FONT_SCALE,
+  MIN_TOUCH_TARGET,
+  radii,
+  spacing,
+} from '@/styles/tokens';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -57,7 +64,10 @@ export function Button({
       aria-label={label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      onPress={() => onPress()}
+      onPress={(event) => {
+        recordPressedControl(event);
+        onPress();
+      }}
       borderless
       rippleColor={colors[content] + PRESSED_OVERLAY_ALPHA}
       style={[
@@ -76,6 +86,8 @@ export function Button({
           variant={isCompact ? 'bodyStrong' : 'heading'}
           color={content}
           align="center"
+          // A header does not scroll, so its button grows only as much as its title.
+          maxFontSizeMultiplier={variant === 'header' ? MAX_HEADER_FONT_SCALE : MAX_FONT_SCALE}
           style={styles.label}
         >
           {label}

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Dialog, Surface } from 'react-native-paper';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { Dialog } from 'react-native-paper';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '@/hooks/use-theme';
-import { radii, spacing, typography } from '@/styles/tokens';
+import { radii, spacing } from '@/styles/tokens';
 
 import { Button } from './button';
-import { ModalLayer } from './modal-layer';
+import { ModalLayer, type ModalPanelProps } from './modal-layer';
 import { Text } from './text';
 
 interface ConfirmDialogProps {
@@ -27,7 +28,9 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
       isOpen={props.isOpen}
       label={props.title}
       onClose={props.onCancel}
-      renderContent={(progress) => <DialogPanel {...props} progress={progress} />}
+      renderContent={(progress, titleRef) => (
+        <DialogPanel {...props} progress={progress} titleRef={titleRef} />
+      )}
     />
   );
 }
@@ -40,24 +43,26 @@ function DialogPanel({
   onConfirm,
   onCancel,
   progress,
-}: ConfirmDialogProps & { progress: SharedValue<number> }): ReactElement {
+  titleRef,
+}: ConfirmDialogProps & ModalPanelProps): ReactElement {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   return (
-    <View style={styles.frame}>
-      <Animated.View style={fadeStyle}>
-        <Surface mode="flat" style={styles.panel}>
-          <ScrollView alwaysBounceVertical={false}>
-            <Dialog.Title style={styles.title}>{title}</Dialog.Title>
-            <Dialog.Content>
-              <Text>{message}</Text>
-            </Dialog.Content>
-            <View style={styles.actions}>
-              <Button label={cancelLabel} variant="outlined" isCompact onPress={onCancel} />
-              <Button label={confirmLabel} variant="destructive" isCompact onPress={onConfirm} />
-            </View>
-          </ScrollView>
-        </Surface>
+    <View style={[styles.frame, { marginTop: insets.top, marginBottom: insets.bottom }]}>
+      <Animated.View style={[styles.panel, fadeStyle]}>
+        <ScrollView alwaysBounceVertical={false} style={styles.scroll}>
+          <Dialog.Content style={styles.content}>
+            <Text ref={titleRef} role="heading" variant="title">
+              {title}
+            </Text>
+            <Text>{message}</Text>
+          </Dialog.Content>
+        </ScrollView>
+        <View style={styles.actions}>
+          <Button label={cancelLabel} variant="outlined" isCompact onPress={onCancel} />
+          <Button label={confirmLabel} variant="destructive" isCompact onPress={onConfirm} />
+        </View>
       </Animated.View>
     </View>
   );
@@ -65,14 +70,16 @@ function DialogPanel({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: { flex: 1, justifyContent: 'center', padding: spacing.xxl, pointerEvents: 'box-none' },
-  panel: { borderRadius: radii.sheet, backgroundColor: colors.surface },
-  title: { ...typography.title, marginBottom: spacing.sm, color: colors.text },
+  panel: { flexShrink: 1, borderRadius: radii.sheet, backgroundColor: colors.surface },
+  scroll: { flexGrow: 0 },
+  content: { gap: spacing.sm, paddingTop: spacing.xxl, paddingBottom: spacing.lg },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     gap: spacing.sm,
     paddingHorizontal: spacing.xl,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.xl,
   },
 }));

@@ -1,5 +1,12 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Pressable,
+  StyleSheet,
+  View,
+  type Text,
+} from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, {
   Easing,
@@ -9,16 +16,23 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
+import { useModalFocus } from '@/hooks/use-modal-focus';
 import { useModalStackEntry } from '@/hooks/use-modal-stack';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { durationsMs } from '@/styles/tokens';
+
+export interface ModalPanelProps {
+  /** Animates from 0 (closed) to 1 (open). */
+  progress: SharedValue<number>;
+  /** For the title, which receives the screen reader's focus. */
+  titleRef: Ref<Text>;
+}
 
 interface ModalLayerProps {
   isOpen: boolean;
   label: string;
   onClose(): void;
-  /** `progress` animates from 0 (closed) to 1 (open). */
-  renderContent(progress: SharedValue<number>): ReactNode;
+  renderContent(progress: ModalPanelProps['progress'], titleRef: Ref<Text>): ReactNode;
 }
 
 const TRANSITION = { duration: durationsMs.normal, easing: Easing.out(Easing.cubic) };
@@ -26,6 +40,7 @@ const TRANSITION = { duration: durationsMs.normal, easing: Easing.out(Easing.cub
 /**
  * The scrim, stacking and dismissal that sheets and dialogs share. Content renders in a portal,
  * outside the screen's navigation and form contexts, so it takes callbacks as props.
+ * `RootNavigator` hides the screen behind it from screen readers: `View` does not map `aria-modal`.
  */
 export function ModalLayer(props: ModalLayerProps): ReactElement | null {
   const { isOpen } = props;
@@ -49,6 +64,7 @@ export function ModalLayer(props: ModalLayerProps): ReactElement | null {
 function ModalContent({ isOpen, label, onClose, renderContent }: ModalLayerProps): ReactElement {
   const styles = useStyles();
   const isTopmost = useModalStackEntry(isOpen, onClose);
+  const titleRef = useModalFocus<Text>(isOpen);
   const progress = useSharedValue(0);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
 
@@ -61,7 +77,6 @@ function ModalContent({ isOpen, label, onClose, renderContent }: ModalLayerProps
     <View
       role="dialog"
       aria-label={label}
-      aria-modal={isTopmost}
       aria-hidden={!isTopmost}
       onAccessibilityEscape={onClose}
       style={[styles.layer, !isOpen && styles.closing]}
@@ -70,7 +85,7 @@ function ModalContent({ isOpen, label, onClose, renderContent }: ModalLayerProps
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.layer} />
       </Animated.View>
       <KeyboardAvoidingView behavior="padding" style={styles.content}>
-        {renderContent(progress)}
+        {renderContent(progress, titleRef)}
       </KeyboardAvoidingView>
     </View>
   );

@@ -3,14 +3,15 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '@/hooks/use-theme';
-import { MIN_TOUCH_TARGET, spacing } from '@/styles/tokens';
+import { MAX_HEADER_FONT_SCALE, MIN_TOUCH_TARGET, spacing } from '@/styles/tokens';
 
 import { AccentStripe } from './accent-stripe';
 import { IconButton } from './icon-button';
-import { Text } from './text';
+import { Text, type TextProps } from './text';
 
 interface ScreenProps {
   title?: string;
+  titleRef?: TextProps['ref'];
   /** Shows a back button. */
   onBack?(): void;
   /** Controls after the title; without a title they fill the header. */
@@ -23,6 +24,7 @@ interface ScreenProps {
 /** A screen with the teal header. */
 export function Screen({
   title,
+  titleRef,
   onBack,
   headerControls,
   hasStripe = true,
@@ -40,7 +42,13 @@ export function Screen({
         )}
         {title && (
           <View style={[styles.title, !headerControls && styles.shrinkableTitle]}>
-            <Text role="heading" variant="title" color="onHeader" maxFontSizeMultiplier={1.3}>
+            <Text
+              ref={titleRef}
+              role="heading"
+              variant="title"
+              color="onHeader"
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            >
               {title}
             </Text>
           </View>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { useServices } from '@/hooks/use-services';
 import { useTheme } from '@/hooks/use-theme';
@@ -26,7 +27,7 @@ const THUMB_INSET = 3;
 export interface SegmentOption<Value> {
   value: Value;
   label: string;
-  /** Displayed instead of `label` in a narrow window. */
+  /** Displayed instead of `label` in a narrow window or with large text. */
   shortLabel?: string;
 }
 
@@ -48,6 +49,7 @@ export function SegmentedControl<Value>({
   const { colors } = useTheme();
   const { system } = useServices();
   const isNarrow = useIsNarrowWindow();
+  const hasLargeText = useHasLargeText();
   const colorNames = COLORS_BY_VARIANT[variant];
   const segmentPercent = 100 / options.length;
   const selectedIndex = options.findIndex((option) => option.value === value);
@@ -80,8 +82,9 @@ export function SegmentedControl<Value>({
             variant={index === selectedIndex ? 'labelStrong' : 'label'}
             color={index === selectedIndex ? colorNames.selected : colorNames.text}
             align="center"
+            maxFontSizeMultiplier={1.5}
           >
-            {(isNarrow && option.shortLabel) || option.label}
+            {((isNarrow || hasLargeText) && option.shortLabel) || option.label}
           </Text>
         </Touchable>
       ))}

@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
-import { spacing, typography } from '@/styles/tokens';
+import { MAX_FONT_SCALE, spacing, typography } from '@/styles/tokens';
 
 import { Field } from './field';
 
@@ -41,7 +41,7 @@ export function TextField({
       {leading}
       <TextInput
         aria-label={label}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textMuted}
         {...inputProps}
         onFocus={(event) => {

@@ -1,9 +1,9 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ComponentProps, ReactElement, Ref } from 'react';
 import { Text as NativeText, type TextStyle } from 'react-native';
 
 import { useTheme } from '@/hooks/use-theme';
 import type { ColorName } from '@/styles/themes';
-import { typography, type TextVariant } from '@/styles/tokens';
+import { MAX_FONT_SCALE, typography, type TextVariant } from '@/styles/tokens';
 
 export interface TextProps extends ComponentProps<typeof NativeText> {
   variant?: TextVariant;
@@ -11,9 +11,15 @@ export interface TextProps extends ComponentProps<typeof NativeText> {
   align?: TextStyle['textAlign'];
   /** Gives every digit the same width, for times and counts. */
   isTabular?: boolean;
+  ref?: Ref<NativeText>;
 }
 
-const MAX_FONT_SCALE = 2;
+/** Headings grow less, as in both platforms' type scales, so that a word still fits on a line. */
+const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
+  display: 1.5,
+  headline: 1.6,
+  title: 1.7,
+};
 const TABULAR_STYLE: TextStyle = { fontVariant: ['tabular-nums'] };
 
 export function Text({
@@ -27,7 +33,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE}
       {...textProps}
       style={[
         typography[variant],

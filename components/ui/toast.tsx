@@ -1,21 +1,21 @@
 import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Portal } from 'react-native-paper';
-import Animated, { FadeInUp } from 'react-native-reanimated';
+import Animated, { SlideInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useStores } from '@/hooks/use-stores';
 import { createThemedStyles } from '@/hooks/use-theme';
-import { durationsMs, radii, shadows, spacing } from '@/styles/tokens';
+import { durationsMs, MIN_TOUCH_TARGET, shadows, spacing } from '@/styles/tokens';
 
 import { Icon } from './icon';
 import { Text } from './text';
+import { Touchable } from './touchable';
 
 const DURATION_MS_BY_TONE = { info: 4000, error: 7000 };
 
-/** Shows the message last passed to `useShowToast`. Render it once, at the root. */
+/** Shows the message last passed to `useShowToast` as a banner. Render it once, at the root. */
 export function Toast(): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -35,34 +35,42 @@ export function Toast(): ReactElement | null {
   return (
     // A new key mounts the portal above any sheet that opened since the previous message.
     <Portal key={toast.text}>
-      <View style={[styles.frame, { marginTop: insets.top }]}>
-        <Animated.View entering={FadeInUp.duration(durationsMs.fast)} style={styles.toast}>
-          <Icon
-            name={isError ? 'alert-circle' : 'checkmark-circle'}
-            color={isError ? 'error' : 'primary'}
-          />
-          <Text variant="labelStrong" style={styles.text}>
+      <Animated.View
+        entering={SlideInUp.duration(durationsMs.normal)}
+        style={[
+          styles.banner,
+          styles[toast.tone],
+          { paddingTop: Math.max(insets.top, spacing.sm) },
+        ]}
+      >
+        <Touchable
+          label={`${toast.text}, dismiss`}
+          onPress={() => overlay.getState().setToast(null)}
+          style={styles.content}
+        >
+          <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} size={22} color="onToast" />
+          <Text variant="bodyStrong" color="onToast" style={styles.text}>
             {toast.text}
           </Text>
-        </Animated.View>
-      </View>
+          <Icon name="close" size={22} color="onToast" />
+        </Touchable>
+      </Animated.View>
     </Portal>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  frame: { alignItems: 'center', paddingHorizontal: spacing.lg, pointerEvents: 'none' },
-  toast: {
+  banner: { boxShadow: shadows.floating },
+  info: { backgroundColor: colors.infoToast },
+  error: { backgroundColor: colors.errorToast },
+  content: {
+    // Covers the whole header of a screen, so that no control shows in part.
+    minHeight: MIN_TOUCH_TARGET + spacing.md,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingVertical: spacing.md,
+    gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    borderRadius: radii.sheet,
-    borderWidth: 1,
-    borderColor: colors.divider,
-    backgroundColor: colors.surface,
-    boxShadow: shadows.floating,
+    paddingBottom: spacing.sm,
   },
-  text: { flexShrink: 1 },
+  text: { flex: 1 },
 }));

@@ -7,6 +7,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { recordPressedControl } from '@/hooks/use-modal-focus';
+
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'aria-label'> {
   /** What a screen reader announces for the control. */
   label: string;
@@ -18,6 +20,7 @@ export function Touchable({
   label,
   role = 'button',
   style,
+  onPress,
   ...pressableProps
 }: TouchableProps): ReactElement {
   return (
@@ -25,6 +28,10 @@ export function Touchable({
       {...pressableProps}
       role={role}
       aria-label={label}
+      onPress={(event) => {
+        recordPressedControl(event);
+        onPress?.(event);
+      }}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     />
   );

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/text';
 import { formatUtcOffset } from '@/domain/time/format-zone';
 import type { ZoneOption } from '@/domain/time/search-zones';
 import { isKnownZone } from '@/domain/time/zone';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useNow } from '@/hooks/use-system';
 
 interface ZoneRowProps {
@@ -25,6 +26,7 @@ export function ZoneRow({
   onSelect,
 }: ZoneRowProps): ReactElement | null {
   const now = useNow();
+  const hasLargeText = useHasLargeText();
   if (!isKnownZone(zone)) return null;
 
   const offset = formatUtcOffset(now, zone);
@@ -36,13 +38,15 @@ export function ZoneRow({
         aria-checked={isSelected}
         label={[city, subtitle, offset].filter(Boolean).join(', ')}
         title={city}
-        subtitle={subtitle || undefined}
+        subtitle={[subtitle, hasLargeText && offset].filter(Boolean).join(' · ') || undefined}
         trailing={
           <>
             {isSelected && <Icon name="checkmark-circle" size={22} />}
-            <Text variant="bodySmall" color="textMuted" isTabular>
-              {offset}
-            </Text>
+            {!hasLargeText && (
+              <Text variant="bodySmall" color="textMuted" isTabular>
+                {offset}
+              </Text>
+            )}
           </>
         }
         onPress={() => onSelect(zone)}

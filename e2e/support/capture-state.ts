@@ -24,17 +24,21 @@ async function captureStableFrame(page: Page): Promise<Buffer> {
   return frame;
 }
 
-/** Declares a test that runs `prepareState` and writes `screenshots/<project>/<name>.png`. */
+/** Writes `screenshots/<project>/<name>.png`. */
+export async function saveScreenshot(page: Page, name: string) {
+  const frame = await captureStableFrame(page);
+  const projectDirectory = path.join(OUTPUT_DIRECTORY, test.info().project.name);
+  await mkdir(projectDirectory, { recursive: true });
+  await writeFile(path.join(projectDirectory, `${name}.png`), frame);
+}
+
+/** Declares a test that runs `prepareState` and saves a screenshot. */
 export function captureState(
   name: string,
   prepareState: (fixtures: { page: Page; openApp: OpenApp }) => Promise<void>,
 ) {
-  test(name, async ({ page, openApp }, { project }) => {
+  test(name, async ({ page, openApp }) => {
     await prepareState({ page, openApp });
-    const frame = await captureStableFrame(page);
-
-    const projectDirectory = path.join(OUTPUT_DIRECTORY, project.name);
-    await mkdir(projectDirectory, { recursive: true });
-    await writeFile(path.join(projectDirectory, `${name}.png`), frame);
+    await saveScreenshot(page, name);
   });
 }

@@ -1,6 +1,6 @@
 import { selectionAsync } from 'expo-haptics';
 import { type Calendar, getCalendars, Weekday } from 'expo-localization';
-import { Appearance, Linking, Share } from 'react-native';
+import { AccessibilityInfo, Appearance, Linking, Share, type HostInstance } from 'react-native';
 
 import { deviceSystem } from './device-system';
 
@@ -96,4 +96,18 @@ test('handles the rejection of a failed haptic', () => {
   deviceSystem.playSelectionHaptic();
 
   return expect(catchSpy.mock.results[0]?.value).resolves.toBeUndefined();
+});
+
+test('sends a focus event to a mounted view', () => {
+  const view = { isConnected: true } as HostInstance;
+
+  deviceSystem.setAccessibilityFocus(view);
+
+  expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledWith(view, 'focus');
+});
+
+test('sends no focus event to an unmounted view', () => {
+  deviceSystem.setAccessibilityFocus({ isConnected: false } as HostInstance);
+
+  expect(AccessibilityInfo.sendAccessibilityEvent).not.toHaveBeenCalled();
 });

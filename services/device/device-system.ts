@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { selectionAsync } from 'expo-haptics';
 import { getCalendars, Weekday } from 'expo-localization';
-import { Appearance, Linking, Share } from 'react-native';
+import { AccessibilityInfo, Appearance, Linking, Share } from 'react-native';
 
 import { isKnownZone } from '@/domain/time/zone';
 
@@ -34,6 +34,10 @@ export const deviceSystem: SystemService = {
   playSelectionHaptic() {
     // A haptic is optional feedback, so its failure must not affect the action that it accompanies.
     selectionAsync().catch(() => undefined);
+  },
+
+  setAccessibilityFocus(view) {
+    if (view.isConnected) AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
   },
 
   createUuid() {
