@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 
-import { useProGate } from '@/hooks/use-pro-gate';
+import { useIsPro, useProGate } from '@/hooks/use-pro-gate';
 import { useReminderTaps } from '@/hooks/use-reminder-taps';
 import { CalendarScreen } from '@/screens/calendar-screen';
 import { CompareScreen } from '@/screens/compare-screen';
@@ -16,16 +16,20 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
   const runGated = useProGate();
+  const isPro = useIsPro();
+  // Tabs mount in an interruptible render after Today has painted, so a tap only has to show them.
+  const hasPainted = useDeferredValue(true, false);
   useReminderTaps();
   return (
     <Tabs.Navigator
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, lazy: !hasPainted }}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="Today" component={TodayScreen} />
       <Tabs.Screen
         name="Calendar"
         component={CalendarScreen}
+        options={{ lazy: !hasPainted || !isPro }}
         listeners={({ navigation }) => ({
           tabPress(event) {
             event.preventDefault();
@@ -34,7 +38,8 @@ export function TabNavigator(): ReactElement {
         })}
       />
       <Tabs.Screen name="Compare" component={CompareScreen} />
-      <Tabs.Screen name="Spots" component={SpotsScreen} />
+      {/* A mounted list would compute ratings for rows that the user cannot see. */}
+      <Tabs.Screen name="Spots" component={SpotsScreen} options={{ lazy: true }} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );

@@ -1,16 +1,24 @@
+import { LruCache } from '@/domain/lru-cache';
 import { addDays } from '@/domain/time/calendar-date';
 import { dayjs } from '@/domain/time/dayjs';
 import { type Instant, toEpochMs, toIsoInstant } from '@/domain/time/instant';
 import type { CalendarDate, Interval } from '@/domain/time/types';
 
+/** Each conversion calls Intl, which is slow on Hermes, and every render repeats the same ones. */
+const CACHE_CAPACITY = 500;
+const knownZoneCache = new LruCache<boolean>(CACHE_CAPACITY);
+const dateCache = new LruCache<CalendarDate>(CACHE_CAPACITY);
+
 /** Returns true when the runtime's zone database has rules for `zone`. */
 export function isKnownZone(zone: string): boolean {
-  try {
-    getUtcOffsetMinutes(0, zone);
-    return true;
-  } catch {
-    return false;
-  }
+  return knownZoneCache.getOrCreate(zone, () => {
+    try {
+      getUtcOffsetMinutes(0, zone);
+      return true;
+    } catch {
+      return false;
+    }
+  });
 }
 
 /** Returns minutes east of UTC; fractional for a sub-minute offset (Africa/Monrovia until 1972). */
@@ -24,7 +32,9 @@ export function formatInZone(instant: Instant, zone: string, template: string): 
 }
 
 export function getDateInZone(instant: Instant, zone: string): CalendarDate {
-  return formatInZone(instant, zone, 'YYYY-MM-DD');
+  return dateCache.getOrCreate(`${instant}|${zone}`, () =>
+    formatInZone(instant, zone, 'YYYY-MM-DD'),
+  );
 }
 
 /**
