@@ -91,7 +91,7 @@ export class FakeBilling implements BillingService {
   }
 
   forgetPurchase(): Promise<void> {
-    return this.storage.removeEntry(PURCHASE_KEY);
+    return this.storage.removeEntries([PURCHASE_KEY]);
   }
 
   private startCall(method: keyof BillingService): Promise<void> {

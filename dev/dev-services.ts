@@ -44,7 +44,7 @@ export function createDevServices(baseServices: Services, options: FakeOptions):
   if (options.forgetPurchase) {
     void billing.forgetPurchase();
     // The app never drops a cached lifetime entitlement by itself.
-    void storage.removeEntry(ENTITLEMENT_KEY);
+    void storage.removeEntries([ENTITLEMENT_KEY]);
   }
 
   const ads = new FakeAds();

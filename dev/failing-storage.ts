@@ -28,9 +28,9 @@ export function createFailingStorage(
       throwIfMatching(keys, failWrites);
       return storage.writeEntries(entries);
     },
-    async removeEntry(key) {
-      throwIfMatching([key], failWrites);
-      return storage.removeEntry(key);
+    async removeEntries(keys) {
+      throwIfMatching(keys, failWrites);
+      return storage.removeEntries(keys);
     },
   };
 }

@@ -27,9 +27,9 @@ export class FakeStorage implements StorageService {
     }
   }
 
-  async removeEntry(key: string): Promise<void> {
+  async removeEntries(keys: readonly string[]): Promise<void> {
     this.assertWritable();
-    this.entries.delete(key);
+    for (const key of keys) this.entries.delete(key);
   }
 
   private assertReadable(): void {

@@ -4,5 +4,5 @@ export interface StorageService {
   /** Resolves with an entry for each key in `keys` that exists. */
   readEntries(keys: readonly string[]): Promise<Map<string, string>>;
   writeEntries(entries: readonly [key: string, value: string][]): Promise<void>;
-  removeEntry(key: string): Promise<void>;
+  removeEntries(keys: readonly string[]): Promise<void>;
 }

@@ -81,8 +81,8 @@ describe('a failed write that the device retains', () => {
       for (const [key, value] of entries) storage.entries.set(key, value);
       throw new Error('The disk is full.');
     });
-    jest.spyOn(storage, 'removeEntry').mockImplementation(async (key) => {
-      storage.entries.delete(key);
+    jest.spyOn(storage, 'removeEntries').mockImplementation(async (keys) => {
+      keys.forEach((key) => storage.entries.delete(key));
       throw new Error('The disk is full.');
     });
     return { storage, store };

@@ -73,15 +73,13 @@ export function createSpotStore(storage: StorageService): StoreApi<SpotState> {
 
     /** Makes the records of `ids` agree with `index`: rewrites those in it and removes the rest. */
     async function restoreRecords(ids: readonly string[]): Promise<void> {
-      const indexedSpots = new Map(get().index.map(({ spot }) => [spot.id, spot]));
-      await Promise.all(
-        ids.map((id) => {
-          const spot = indexedSpots.get(id);
-          return spot
-            ? storage.writeEntries([createSpotEntry(spot)])
-            : storage.removeEntry(getSpotKey(id));
-        }),
-      );
+      const savedSpots = new Map(get().index.map(({ spot }) => [spot.id, spot]));
+      const previousSpots = ids.flatMap((id) => savedSpots.get(id) ?? []);
+      const newIds = ids.filter((id) => !savedSpots.has(id));
+      await Promise.allSettled([
+        previousSpots.length > 0 && storage.writeEntries(previousSpots.map(createSpotEntry)),
+        newIds.length > 0 && storage.removeEntries(newIds.map(getSpotKey)),
+      ]);
     }
 
     /**
@@ -121,7 +119,7 @@ export function createSpotStore(storage: StorageService): StoreApi<SpotState> {
 
       async deleteSpot(id) {
         await ensureLoaded();
-        await revertOnFailure(storage.removeEntry(getSpotKey(id)), [id]);
+        await revertOnFailure(storage.removeEntries([getSpotKey(id)]), [id]);
         set({ index: get().index.filter(({ spot }) => spot.id !== id) });
       },
     };

@@ -41,7 +41,7 @@ test('omits a key that does not exist', async () => {
 });
 
 test('removes only the given key', async () => {
-  await deviceStorage.removeEntry('first');
+  await deviceStorage.removeEntries(['first']);
 
   expect(await deviceStorage.listKeys()).toEqual(['second']);
 });

@@ -25,7 +25,7 @@ export const deviceStorage: StorageService = {
     }
   },
 
-  removeEntry(key) {
-    return AsyncStorage.removeItem(key);
+  removeEntries(keys) {
+    return AsyncStorage.multiRemove(keys);
   },
 };
