@@ -2,8 +2,11 @@ const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
+const appConfig = require('../metro.config');
+
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [...config.watchFolders, path.resolve(__dirname, '..')];
 config.resolver.assetExts.push('tiles');
+config.transformer.getTransformOptions = appConfig.transformer.getTransformOptions;
 
 module.exports = config;

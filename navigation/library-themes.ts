@@ -1,15 +1,16 @@
 import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// Paper's Babel plugin has no mapping for MD3LightTheme or MD3DarkTheme: they bundle all of Paper.
+import { DefaultTheme as paperDefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import type { Theme } from '@/styles/themes';
 
 export function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   const { surface } = colors;
   return {
-    ...baseTheme,
+    ...paperDefaultTheme,
+    dark: isDark,
     colors: {
-      ...baseTheme.colors,
+      ...paperDefaultTheme.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       primaryContainer: colors.primaryContainer,

@@ -1,8 +1,8 @@
 // Fails when the iOS or Android bundle of `expo export --source-maps` contains a module from dev/,
-// or when its map archives are not separate asset files.
+// exceeds the size limit, ships an unused font, or when its map archives are not separate assets.
 // Usage: tsx scripts/check-export.ts <output directory> [Expo project directory]
 import { createHash } from 'node:crypto';
-import { readFileSync } from 'node:fs';
+import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import { listArchiveNames } from '@/domain/map/tile-archive';
@@ -11,11 +11,14 @@ const REPOSITORY_DIRECTORY = path.resolve(__dirname, '..');
 const PLATFORMS = ['ios', 'android'] as const;
 /** Every bundle contains it, so its absence means that the source paths were misread. */
 const REQUIRED_MODULE = path.join('navigation', 'register-app.tsx');
+const MAX_BUNDLE_BYTES = 6_000_000;
+/** The fonts that navigation/launch-gate.tsx loads: Ionicons and MaterialCommunityIcons. */
+const ICON_FONT_COUNT = 2;
 
 type Platform = (typeof PLATFORMS)[number];
 
 interface ExportMetadata {
-  fileMetadata: Record<Platform, { bundle: string; assets: { path: string }[] }>;
+  fileMetadata: Record<Platform, { bundle: string; assets: { path: string; ext: string }[] }>;
 }
 
 const [outputDirectory = 'dist', projectDirectory = '.'] = process.argv.slice(2);
@@ -44,7 +47,27 @@ function listMissingArchives(platform: Platform): string[] {
   });
 }
 
+/** Measures Hermes bytecode, or the somewhat smaller JavaScript after `--no-bytecode`. */
+function checkBundleSize(platform: Platform): void {
+  const { bundle } = readOutputFile<ExportMetadata>('metadata.json').fileMetadata[platform];
+  const { size } = statSync(path.join(outputDirectory, bundle));
+  const summary = `The ${platform} bundle (${path.extname(bundle)}) has ${size} bytes`;
+  if (size > MAX_BUNDLE_BYTES) throw new Error(`${summary}; the limit is ${MAX_BUNDLE_BYTES}.`);
+  console.log(`${summary}.`);
+}
+
+function checkFontCount(platform: Platform): void {
+  const { assets } = readOutputFile<ExportMetadata>('metadata.json').fileMetadata[platform];
+  const fontCount = assets.filter((asset) => asset.ext === 'ttf').length;
+  if (fontCount !== ICON_FONT_COUNT) {
+    throw new Error(`The ${platform} export has ${fontCount} fonts; expected ${ICON_FONT_COUNT}.`);
+  }
+}
+
 for (const platform of PLATFORMS) {
+  checkBundleSize(platform);
+  checkFontCount(platform);
+
   const missingArchives = listMissingArchives(platform);
   if (missingArchives.length > 0) {
     throw new Error(`The ${platform} export has no asset file for: ${missingArchives.join(', ')}`);
