@@ -4,7 +4,7 @@ import type { AdOutcome } from '@/services/ads-service';
 import { withTimeout } from '@/services/with-timeout';
 
 import { useAreAdsAllowed } from './use-are-ads-allowed';
-import { useIsOnline } from './use-connectivity';
+import { useIsOnline } from './use-is-online';
 import { useServices } from './use-services';
 
 /** A banner that loads later is discarded, since it could appear where the user is tapping. */

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { useIsOnline } from './use-connectivity';
+import { useIsOnline } from './use-is-online';
 import { useEntitlementRequest } from './use-entitlement-request';
 import { useForegroundListener } from './use-foreground-listener';
 import { useServices } from './use-services';

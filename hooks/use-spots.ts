@@ -8,7 +8,7 @@ import type { LoadStatus } from '@/stores/create-record-store';
 import { useStores } from './use-stores';
 
 /** A shorter list fits on about one screen. */
-const MIN_FILTERABLE_COUNT = 8;
+const MIN_FILTERABLE_SPOT_COUNT = 8;
 
 export interface SpotSummary {
   loadStatus: LoadStatus;
@@ -25,7 +25,7 @@ export function useSpotSummary(): SpotSummary {
     loadStatus,
     spotCount,
     unreadableCount: unreadableIds.length,
-    isListLong: spotCount >= MIN_FILTERABLE_COUNT,
+    isListLong: spotCount >= MIN_FILTERABLE_SPOT_COUNT,
   };
 }
 

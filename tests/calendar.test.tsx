@@ -7,7 +7,11 @@ import { findCachedMonth } from '@/domain/calendar/month-forecasts';
 import { createPlace } from '@/domain/location/place';
 import { lightTheme } from '@/styles/themes';
 
-import { getBestDayTitles, getRatedDayCells, openCalendar } from './support/calendar-interactions';
+import {
+  getRankedDayTitles,
+  getRatedDayCells,
+  openCalendar,
+} from './support/calendar-interactions';
 import { createSubscription } from './support/entitlement-fixtures';
 import { pressButton, pressByRole, returnAppToForeground } from './support/interactions';
 import { renderApp } from './support/render-app';
@@ -102,7 +106,7 @@ test('has no month after December 2100', async () => {
 
 test('ranks only the days that are left in the current month', async () => {
   await openCalendar({ now: '2027-11-28T09:00:00-06:00' });
-  expect(getBestDayTitles()).toEqual(['Sun, Nov 28', 'Mon, Nov 29']);
+  expect(getRankedDayTitles()).toEqual(['Sun, Nov 28', 'Mon, Nov 29']);
 });
 
 test('disables a date that the zone skipped and gives it no rating', async () => {

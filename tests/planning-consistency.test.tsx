@@ -5,7 +5,7 @@ import { computeDayForecast } from '@/domain/forecast/compute-day-forecast';
 import { getDaylightMajors } from '@/domain/periods/daylight-majors';
 import { formatTimeRange } from '@/domain/time/format-time';
 
-import { openCalendar, openSeason, waitForSeason } from './support/calendar-interactions';
+import { openCalendar, openSeason, waitForRanking } from './support/calendar-interactions';
 import { pressButton, pressByRole } from './support/interactions';
 
 /** Its rating differs between the two zones. */
@@ -36,7 +36,7 @@ async function selectDisplayOption(option: string) {
   await pressByRole('tab', 'Settings');
   await pressByRole('radio', option);
   await pressByRole('tab', 'Calendar');
-  await waitForSeason();
+  await waitForRanking();
 }
 
 test('the tested date rates differently in the two zones', () => {

@@ -3,11 +3,11 @@ import { screen } from '@testing-library/react-native';
 import { findCachedForecast } from '@/domain/forecast/forecast-cache';
 
 import {
-  getBestDayTitles,
+  getRankedDayTitles,
   getRatedDayCells,
   openCalendar,
   openSeason,
-  waitForSeason,
+  waitForRanking,
 } from './support/calendar-interactions';
 import { advanceTime, pressButton, pressByRole } from './support/interactions';
 import { relaunchApp } from './support/render-app';
@@ -15,7 +15,7 @@ import { DEFAULT_PLACE } from './support/stored-settings';
 
 const YEAR_RANGE = { start: '2027-11-12', end: '2028-10-31' };
 
-describe('the default season', () => {
+describe('the default date range', () => {
   beforeEach(async () => {
     await openCalendar();
     await openSeason();
@@ -32,7 +32,7 @@ describe('the default season', () => {
 
   test('ranks only Saturdays and Sundays with the weekends filter', async () => {
     await pressByRole('radio', 'Weekends');
-    const weekdays = new Set(getBestDayTitles().map((title) => title.slice(0, 3)));
+    const weekdays = new Set(getRankedDayTitles().map((title) => title.slice(0, 3)));
     expect(weekdays).toEqual(new Set(['Sat', 'Sun']));
   });
 
@@ -42,9 +42,9 @@ describe('the default season', () => {
   });
 
   test('reveals the ranking in pages', async () => {
-    expect(getBestDayTitles()).toHaveLength(5);
+    expect(getRankedDayTitles()).toHaveLength(5);
     await pressButton('Show more days');
-    expect(getBestDayTitles()).toHaveLength(15);
+    expect(getRankedDayTitles()).toHaveLength(15);
   });
 
   test('opens the Day view of a ranked row', async () => {
@@ -81,7 +81,7 @@ test('shows twelve months with the longest preset', async () => {
   await pressButton(/^Season dates/);
   await pressByRole('radio', '1 year');
   await pressButton('Done');
-  await waitForSeason();
+  await waitForRanking();
   expect(screen.getAllByLabelText(/^Open \w+ 20\d\d$/)).toHaveLength(12);
 });
 

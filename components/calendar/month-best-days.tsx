@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RowGroup } from '@/components/ui/row-group';
 import { Text } from '@/components/ui/text';
-import { getRankedRange, rankBestDays } from '@/domain/calendar/best-days';
+import { getRankedRange, rankDays } from '@/domain/calendar/ranked-days';
 import { getMonthIndex, type MonthIndex } from '@/domain/calendar/month';
 import type { ForecastLocation } from '@/domain/calendar/month-forecasts';
 import type { CalendarDate } from '@/domain/time/types';
@@ -29,7 +29,7 @@ export function MonthBestDays({
 }: MonthBestDaysProps): ReactElement | null {
   const forecasts = useMonthForecasts(location, month);
   if (forecasts === null) return null;
-  const bestDays = rankBestDays(forecasts, getRankedRange(month, today)).slice(0, MAX_ROW_COUNT);
+  const bestDays = rankDays(forecasts, getRankedRange(month, today)).slice(0, MAX_ROW_COUNT);
   const isCurrentMonth = month === getMonthIndex(today);
 
   return (

@@ -7,7 +7,7 @@ import { ChipGroup } from '@/components/ui/chip-group';
 import { EmptyState } from '@/components/ui/empty-state';
 import { RowGroup } from '@/components/ui/row-group';
 import { Text } from '@/components/ui/text';
-import { rankBestDays, type DayFilter } from '@/domain/calendar/best-days';
+import { rankDays, type DayFilter } from '@/domain/calendar/ranked-days';
 import type { DateRange } from '@/domain/calendar/date-range';
 import type { DayForecast } from '@/domain/forecast/types';
 import type { CalendarDate } from '@/domain/time/types';
@@ -45,7 +45,7 @@ export function SeasonBestDays({
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   // The ranking waits for every month, so that rows never move under a finger.
   const isComplete = forecastsByMonth.length === monthCount;
-  const bestDays = isComplete ? rankBestDays(forecastsByMonth.flat(), range, filter) : null;
+  const bestDays = isComplete ? rankDays(forecastsByMonth.flat(), range, filter) : null;
 
   return (
     <>

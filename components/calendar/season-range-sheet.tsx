@@ -8,13 +8,13 @@ import type { DateRange } from '@/domain/calendar/date-range';
 import { MONTHS_PER_YEAR } from '@/domain/calendar/month';
 import {
   createPresetRange,
-  createSeasonRange,
+  createClampedRange,
   findPresetMonthCount,
-  getMaxSeasonEnd,
-  MAX_SEASON_MONTHS,
-  moveSeasonStart,
+  getMaxRangeEnd,
+  MAX_RANGE_MONTH_COUNT,
+  moveRangeStart,
   PRESET_MONTH_COUNTS,
-} from '@/domain/calendar/season-range';
+} from '@/domain/calendar/range-selection';
 import type { ZonedCoordinates } from '@/domain/location/place';
 import { formatShortDateWithYear } from '@/domain/time/format-date';
 import type { CalendarDate } from '@/domain/time/types';
@@ -53,7 +53,7 @@ export function SeasonRangeSheet({
 
   function selectDate(date: CalendarDate): void {
     picker.close();
-    onChange(isEditingStart ? moveSeasonStart(range, date) : createSeasonRange(range.start, date));
+    onChange(isEditingStart ? moveRangeStart(range, date) : createClampedRange(range.start, date));
   }
 
   return (
@@ -61,7 +61,7 @@ export function SeasonRangeSheet({
       <BottomSheet
         isOpen={isOpen}
         title="Season dates"
-        subtitle={`Up to ${MAX_SEASON_MONTHS} months`}
+        subtitle={`Up to ${MAX_RANGE_MONTH_COUNT} months`}
         onClose={onClose}
       >
         <ChipGroup
@@ -86,7 +86,7 @@ export function SeasonRangeSheet({
         place={place}
         selectedDate={range[editedLimit]}
         minDate={isEditingStart ? today : range.start}
-        maxDate={isEditingStart ? undefined : getMaxSeasonEnd(range.start)}
+        maxDate={isEditingStart ? undefined : getMaxRangeEnd(range.start)}
         onSelect={selectDate}
         onClose={picker.close}
       />

@@ -6,13 +6,13 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { listMonths, type MonthIndex } from '@/domain/calendar/month';
-import { resolveSeasonRange } from '@/domain/calendar/season-range';
+import { resolveDateRange } from '@/domain/calendar/range-selection';
 import type { ZonedCoordinates } from '@/domain/location/place';
 import { formatDateWithYear } from '@/domain/time/format-date';
 import { formatZoneCity } from '@/domain/time/format-zone';
 import type { CalendarDate } from '@/domain/time/types';
 import { useForecastLocation } from '@/hooks/use-forecast-location';
-import { useSeasonForecasts } from '@/hooks/use-season-forecasts';
+import { useRangeForecasts } from '@/hooks/use-range-forecasts';
 import { useSetting, useUpdateSettings } from '@/hooks/use-settings';
 import { spacing } from '@/styles/tokens';
 
@@ -39,9 +39,9 @@ export function SeasonView({
   const storedRange = useSetting('seasonRange');
   const updateSettings = useUpdateSettings();
   const [isEditorOpen, setIsEditorOpen] = useState(false);
-  const range = resolveSeasonRange(storedRange, today);
+  const range = resolveDateRange(storedRange, today);
   const months = listMonths(range);
-  const forecastsByMonth = useSeasonForecasts(location, months);
+  const forecastsByMonth = useRangeForecasts(location, months);
   const rangeText = `${formatDateWithYear(range.start)} – ${formatDateWithYear(range.end)}`;
 
   return (

@@ -32,7 +32,7 @@ export class GpxReader {
   }
 
   /** Returns the cause that makes the rest of the file not worth reading, if there is one. */
-  findRefusal(): 'notGpx' | 'notUtf8' | 'tooManyWaypoints' | null {
+  findErrorCode(): 'notGpx' | 'notUtf8' | 'tooManyWaypoints' | null {
     if (this.rootName !== null && this.rootName !== 'gpx') return 'notGpx';
     if (this.hasUndecodedName) return 'notUtf8';
     return this.countElements() > MAX_WAYPOINT_COUNT ? 'tooManyWaypoints' : null;

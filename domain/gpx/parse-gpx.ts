@@ -56,7 +56,7 @@ export function* createParseTask(fileText: string): BatchedTask<GpxResult> {
     while (offset < text.length) {
       const chunk = readChunk(text, offset);
       reader.parser.write(chunk);
-      const errorCode = reader.findRefusal();
+      const errorCode = reader.findErrorCode();
       if (errorCode) return { ok: false, errorCode };
 
       offset += chunk.length;
@@ -73,7 +73,7 @@ export function* createParseTask(fileText: string): BatchedTask<GpxResult> {
     }
     reader.parser.close();
   } catch {
-    return { ok: false, errorCode: reader.findRefusal() ?? classifySyntaxError(text, reader) };
+    return { ok: false, errorCode: reader.findErrorCode() ?? classifySyntaxError(text, reader) };
   }
 
   if (reader.countElements() === 0) return { ok: false, errorCode: 'noWaypoints' };

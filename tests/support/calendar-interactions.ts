@@ -19,13 +19,13 @@ export async function openCalendar(options: RenderOptions = {}) {
 }
 
 /** Each month is scheduled by the render of the previous one, and `act` renders only at its end. */
-export async function waitForSeason() {
+export async function waitForRanking() {
   while (screen.queryByLabelText('Rating your season')) await advanceTime(ANIMATION_SETTLE_MS);
 }
 
 export async function openSeason() {
   await pressByRole('radio', 'Season');
-  await waitForSeason();
+  await waitForRanking();
 }
 
 export function getRatedDayCells() {
@@ -33,6 +33,6 @@ export function getRatedDayCells() {
 }
 
 /** Returns the dates of the ranked rows, such as "Sat, Nov 13". */
-export function getBestDayTitles(): string[] {
+export function getRankedDayTitles(): string[] {
   return screen.queryAllByText(/^\w{3}, \w{3} \d+$/).map((title) => title.props.children);
 }

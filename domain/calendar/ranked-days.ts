@@ -7,18 +7,18 @@ import { containsDate, type DateRange } from './date-range';
 import { getMonthIndex, getMonthRange, type MonthIndex } from './month';
 import { isSkippedDay } from './month-forecasts';
 
-export const MIN_BEST_DAY_RATING: Rating = 2;
+const MIN_RANKED_RATING: Rating = 2;
 
 export type DayFilter = 'all' | 'weekends';
 
-/** Returns the best days in `range`, by rating, then daylight major minutes, then date. */
-export function rankBestDays(
+/** Sorts the qualifying days in `range` by rating, then daylight major minutes, then date. */
+export function rankDays(
   forecasts: DayForecast[],
   range: DateRange,
   filter: DayFilter = 'all',
 ): DayForecast[] {
   return forecasts
-    .filter((forecast) => forecast.rating >= MIN_BEST_DAY_RATING && !isSkippedDay(forecast))
+    .filter((forecast) => forecast.rating >= MIN_RANKED_RATING && !isSkippedDay(forecast))
     .filter(({ date }) => containsDate(range, date))
     .filter(({ date }) => filter === 'all' || isWeekendDay(getWeekday(date)))
     .map((forecast) => ({ forecast, majorMinutes: countDaylightMajorMinutes(forecast) }))

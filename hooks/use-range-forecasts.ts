@@ -10,7 +10,7 @@ import type { DayForecast } from '@/domain/forecast/types';
  * Returns the forecasts of the leading consecutive `months` that are complete, one array for each.
  * The result grows a month at a time, and only while the screen is focused.
  */
-export function useSeasonForecasts(
+export function useRangeForecasts(
   { lat, lon, zone }: ForecastLocation,
   months: MonthIndex[],
 ): DayForecast[][] {

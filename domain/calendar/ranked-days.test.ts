@@ -1,14 +1,14 @@
 import { getDayForecast } from '@/domain/forecast/forecast-cache';
 import type { DayForecast } from '@/domain/forecast/types';
 
-import { rankBestDays, type DayFilter } from './best-days';
+import { rankDays, type DayFilter } from './ranked-days';
 
 const RANGE = { start: '2027-11-12', end: '2027-11-30' };
 const BASE = getDayForecast({ date: '2027-11-12', lat: 45, lon: -93, zone: 'America/Chicago' });
 
 function rankDates(overrides: Partial<DayForecast>[], filter?: DayFilter) {
   const forecasts = overrides.map((override) => ({ ...BASE, ...override }));
-  return rankBestDays(forecasts, RANGE, filter).map(({ date }) => date);
+  return rankDays(forecasts, RANGE, filter).map(({ date }) => date);
 }
 
 it('ranks by rating before daylight major minutes', () => {
