@@ -20,7 +20,7 @@ export const PRODUCTS_OUTCOMES = ['default', 'none', ...FAILURES] as const;
 export const BILLING_OUTCOMES = [...PRODUCTS_OUTCOMES, 'monthly', 'annual', 'lifetime'] as const;
 
 /** With `default`, a purchase succeeds and the other methods report the remembered purchase. */
-export type BillingOutcome = (typeof BILLING_OUTCOMES)[number];
+type BillingOutcome = (typeof BILLING_OUTCOMES)[number];
 
 function throwIfFailure(outcome: BillingOutcome): void {
   const message = `FakeBilling outcome is "${outcome}".`;

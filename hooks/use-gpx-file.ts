@@ -10,7 +10,7 @@ import { useStores } from './use-stores';
 
 export type ImportFailure = GpxErrorCode | 'tooLarge' | 'unreadableFile' | 'unreadableSpots';
 
-export type GpxFileState =
+type GpxFileState =
   | { status: 'idle' }
   | { status: 'failed'; failure: ImportFailure; fileName?: string }
   | { status: 'parsing' | 'planning'; fileName: string; progress: number }

@@ -12,7 +12,7 @@ import { useStores } from './use-stores';
 export type PurchaseFailure =
   'timeout' | 'refused' | 'unavailable' | 'unconfirmed' | 'nothingToRestore';
 
-export interface Purchase {
+interface Purchase {
   pendingOperation: PurchaseOperation | null;
   failure: PurchaseFailure | null;
   buyProduct(productId: string): void;

@@ -10,7 +10,7 @@ import { useStores } from './use-stores';
 /** A shorter list fits on about one screen. */
 const MIN_FILTERABLE_SPOT_COUNT = 8;
 
-export interface SpotSummary {
+interface SpotSummary {
   loadStatus: LoadStatus;
   /** Zero until all spots are loaded. */
   spotCount: number;
@@ -29,7 +29,7 @@ export function useSpotSummary(): SpotSummary {
   };
 }
 
-export interface SpotFilter {
+interface SpotFilter {
   /** The spots that match, by name. Empty until all spots are loaded. */
   spots: Spot[];
   query: string;

@@ -6,8 +6,7 @@ import { withTimeout } from './with-timeout';
 
 const FIX_TIMEOUT_MS = 20_000;
 
-export type FixResult =
-  { ok: true; coordinates: Coordinates } | { ok: false; failure: LocationFailure };
+type FixResult = { ok: true; coordinates: Coordinates } | { ok: false; failure: LocationFailure };
 
 /** Asks for permission, then makes one fix. The timeout starts after the permission dialog. */
 export async function requestFix(location: LocationService): Promise<FixResult> {

@@ -7,7 +7,7 @@ import {
   type SlotSelections,
 } from '@/domain/compare/slot-selection';
 
-export interface CompareState {
+interface CompareState {
   selections: SlotSelections;
   updateSelection(column: CompareColumn, changes: Partial<SlotSelection>): void;
   swapSelections(): void;

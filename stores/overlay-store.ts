@@ -5,7 +5,7 @@ export interface ToastMessage {
   tone: 'info' | 'error';
 }
 
-export interface OverlayState {
+interface OverlayState {
   /** Open sheets and dialogs, bottom to top. */
   modalIds: string[];
   toast: ToastMessage | null;

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 export type PurchaseOperation = 'buy' | 'restore';
 
-export interface PaywallState {
+interface PaywallState {
   /** Runs the action that opened the Paywall. Route parameters cannot hold a function. */
   resumeAction: (() => void) | null;
   /** Shared by all screens, so that reopening the Paywall cannot start a second purchase. */

@@ -19,7 +19,7 @@ import { createSpotEntry, getSpotKey, listSpotIds, readSpots } from './spot-reco
 /** The JavaScript thread is free to render and to handle touches between batches. */
 export const READ_BATCH_SIZE = 200;
 
-export interface SpotState {
+interface SpotState {
   /** Complete only when `loadStatus` is `loaded`. */
   index: SpotIndex;
   unreadableIds: readonly string[];

@@ -8,7 +8,7 @@ interface AltitudeSample {
 }
 
 /** The result of a scan. Every instant is in epoch milliseconds, on a whole minute. */
-export interface AltitudeProfile {
+interface AltitudeProfile {
   computeAltitude: AltitudeFunction;
   maxima: number[];
   minima: number[];

@@ -15,7 +15,7 @@ import { type Trajectory, toAstroTime } from '@/domain/astronomy/ephemeris';
 export type AltitudeFunction = (epochMs: number) => number;
 
 /** A sea-level observer on the WGS 84 ellipsoid. */
-export interface ObserverFrame {
+interface ObserverFrame {
   sinLatitude: number;
   cosLatitude: number;
   /** Distance from the Earth's axis. */

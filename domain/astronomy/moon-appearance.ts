@@ -9,7 +9,7 @@ import {
 
 import { type Ephemeris, interpolatePosition } from '@/domain/astronomy/ephemeris';
 
-export interface MoonAppearance {
+interface MoonAppearance {
   /** The moon's ecliptic longitude minus the sun's, in degrees from 0 to 360. */
   phaseAngle: number;
   /** Illuminated fraction of the disk, 0 to 1. */

@@ -18,7 +18,7 @@ export interface SlotSelection {
 
 export type SlotSelections = Record<CompareColumn, SlotSelection>;
 
-export interface DateAccess {
+interface DateAccess {
   /** The current date in the zone in which the place is displayed. */
   today: CalendarDate;
   isPro: boolean;

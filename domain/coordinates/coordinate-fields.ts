@@ -13,7 +13,7 @@ import type { CoordinateResult } from './coordinate-result';
 import { findStatedHemisphere, parseCoordinate, parseCoordinatePair } from './parse-coordinates';
 
 /** A text input and its toggle. `hemisphere` applies when `text` states none. */
-export interface CoordinateField {
+interface CoordinateField {
   text: string;
   hemisphere: Hemisphere;
 }

@@ -20,11 +20,9 @@ import type { IsoInstant } from '@/domain/time/types';
 export const TWO_POINT_PHASE_DAYS = 1.5;
 /** Largest distance in days from local noon to a new or full moon that earns 1 phase point. */
 export const ONE_POINT_PHASE_DAYS = 3.5;
-export const MAX_PHASE_POINTS = 2;
-export const MAX_OVERLAP_POINTS = 2;
-export const MAX_RATING = MAX_PHASE_POINTS + MAX_OVERLAP_POINTS;
+const MAX_OVERLAP_POINTS = 2;
 /** Minutes before and after a sunrise or sunset in which a period earns an overlap point. */
-export const SUN_WINDOW_HALF_WIDTH_MINUTES = 60;
+const SUN_WINDOW_HALF_WIDTH_MINUTES = 60;
 
 type SunEventTimes = Pick<DayEvents, 'sunrises' | 'sunsets'>;
 

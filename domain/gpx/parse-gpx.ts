@@ -13,7 +13,7 @@ export interface GpxContents {
   skippedCount: number;
 }
 
-export type GpxResult = ParseResult<GpxContents, GpxErrorCode>;
+type GpxResult = ParseResult<GpxContents, GpxErrorCode>;
 
 /** Characters parsed per batch: a few frames of work without a JIT. */
 const BATCH_LENGTH = 32_000;

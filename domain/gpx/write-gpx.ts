@@ -2,7 +2,7 @@ import XmlBuilder from 'fast-xml-builder';
 
 import type { SpotDetails } from '@/domain/spots/spot';
 
-import { completeTask, type BatchedTask } from './batched-task';
+import type { BatchedTask } from './batched-task';
 import { createSpotExtension, EXTENSION_NAMESPACE, toXmlText } from './spot-extension';
 
 export const GPX_MIME_TYPE = 'application/gpx+xml';
@@ -39,7 +39,7 @@ function createWaypointNode(spot: SpotDetails): object {
   };
 }
 
-/** `writeGpx`, in batches. */
+/** Writes a GPX 1.1 document with one waypoint for each of `spots`, in batches. */
 export function* createWriteTask(spots: readonly SpotDetails[]): BatchedTask<string> {
   let waypointsXml = '\n';
   for (let offset = 0; offset < spots.length; offset += BATCH_SIZE) {
@@ -59,9 +59,4 @@ export function* createWriteTask(spots: readonly SpotDetails[]): BatchedTask<str
       '#text': waypointsXml,
     },
   });
-}
-
-/** Returns a GPX 1.1 document with one waypoint for each of `spots`. */
-export function writeGpx(spots: readonly SpotDetails[]): string {
-  return completeTask(createWriteTask(spots));
 }

@@ -17,8 +17,8 @@ export interface Camera extends Point {
 }
 
 /** Shows a large lake with the towns around it. */
-export const SPOT_ZOOM = 8;
-export const WORLD_CAMERA: Camera = { x: 0.35, y: 0.42, zoom: 0 };
+const SPOT_ZOOM = 8;
+const WORLD_CAMERA: Camera = { x: 0.35, y: 0.42, zoom: 0 };
 
 const WORLD_SIZE_AT_ZOOM_0 = 256;
 

@@ -3,7 +3,7 @@ import type { Point } from './projection';
 import { getTileZoom, TILE_EXTENTS, type Tile, type TileAddress } from './tile';
 
 /** A tile's position: its north-west corner, in dp from the viewport's top left corner. */
-export interface TilePlacement extends Point {
+interface TilePlacement extends Point {
   /** Unlike `address`, it differs between copies of a tile on both sides of the date line. */
   key: string;
   address: TileAddress;
@@ -11,7 +11,7 @@ export interface TilePlacement extends Point {
   scale: number;
 }
 
-export interface PlacedTile extends TilePlacement {
+interface PlacedTile extends TilePlacement {
   tile: Tile;
 }
 

@@ -1,7 +1,7 @@
 import { getWorldSize, type Camera } from './camera';
 import { unprojectPoint } from './projection';
 
-export interface ScaleBar {
+interface ScaleBar {
   distance: number;
   /** In dp. */
   width: number;

@@ -8,7 +8,7 @@ import { MS_PER_MINUTE, toEpochMs } from '@/domain/time/instant';
 import type { Interval, TimeDisplay } from '@/domain/time/types';
 import { isKnownZone } from '@/domain/time/zone';
 
-export const LEAD_MINUTES = [15, 30, 60] as const;
+const LEAD_MINUTES = [15, 30, 60] as const;
 export type LeadMinutes = (typeof LEAD_MINUTES)[number];
 
 /** iOS keeps this many pending notifications and silently discards the rest. */

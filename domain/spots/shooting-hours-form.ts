@@ -6,7 +6,7 @@ import { MAX_SHOOTING_OFFSET_MINUTES, type ShootingHours } from './shooting-hour
 
 const PRESET_NAMES = ['halfHourBeforeAndAfter', 'halfHourBefore', 'sunriseToSunset'] as const;
 
-export const SHOOTING_PRESETS: Record<(typeof PRESET_NAMES)[number], ShootingHours> = {
+const SHOOTING_PRESETS: Record<(typeof PRESET_NAMES)[number], ShootingHours> = {
   halfHourBeforeAndAfter: { startOffsetMinutes: -30, endOffsetMinutes: 30 },
   halfHourBefore: { startOffsetMinutes: -30, endOffsetMinutes: 0 },
   sunriseToSunset: { startOffsetMinutes: 0, endOffsetMinutes: 0 },
@@ -16,7 +16,7 @@ export const SHOOTING_MODES = ['off', ...PRESET_NAMES, 'custom'] as const;
 export type ShootingMode = (typeof SHOOTING_MODES)[number];
 
 const offsetFieldSchema = z.object({ text: z.string(), direction: z.enum(['before', 'after']) });
-export type OffsetField = z.infer<typeof offsetFieldSchema>;
+type OffsetField = z.infer<typeof offsetFieldSchema>;
 
 /** `start` and `end` apply only in the custom mode. */
 export const shootingFieldsSchema = z.object({
@@ -24,7 +24,7 @@ export const shootingFieldsSchema = z.object({
   start: offsetFieldSchema,
   end: offsetFieldSchema,
 });
-export type ShootingFields = z.infer<typeof shootingFieldsSchema>;
+type ShootingFields = z.infer<typeof shootingFieldsSchema>;
 
 export type OffsetErrorCode = 'empty' | 'notWholeMinutes' | 'outOfRange';
 

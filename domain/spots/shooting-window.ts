@@ -6,7 +6,7 @@ import type { Interval } from '@/domain/time/types';
 
 import type { ShootingHours } from './shooting-hours';
 
-export type ShootingWindow =
+type ShootingWindow =
   | { ok: true; value: Interval }
   | { ok: false; errorCode: 'noSunEvents' | 'noSunrise' | 'noSunset' | 'emptyWindow' };
 

@@ -4,7 +4,7 @@ import type { Coordinates, ZonedCoordinates } from '@/domain/location/place';
 import { MS_PER_DAY, toEpochMs, type Instant } from '@/domain/time/instant';
 import { getUtcOffsetMinutes, isKnownZone } from '@/domain/time/zone';
 
-export interface ZoneSuggestion {
+interface ZoneSuggestion {
   zone: string;
   /** True on the open sea, where `zone` is a fixed nautical offset with no city. */
   isAtSea: boolean;

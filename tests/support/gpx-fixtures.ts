@@ -1,4 +1,4 @@
-export const GPX_START_TAG =
+const GPX_START_TAG =
   '<gpx version="1.1" creator="Test" xmlns="http://www.topografix.com/GPX/1/1">';
 
 export function createGpx(body: string): string {

@@ -19,7 +19,7 @@ import { advanceTime } from './interactions';
 import { createSettingsEntry, type StoredSettings } from './stored-settings';
 import { DEFAULT_NOW, DEVICE_ZONE } from './test-device';
 
-export interface FakeServices {
+interface FakeServices {
   ads: FakeAds;
   billing: FakeBilling;
   connectivity: FakeConnectivity;
