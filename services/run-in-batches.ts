@@ -1,4 +1,4 @@
-import type { BatchedTask } from '@/domain/gpx/batched-task';
+import type { BatchedTask } from '@/domain/batched-task';
 
 /** Lets the JavaScript thread render and handle touches. */
 export function yieldToEventLoop(): Promise<void> {

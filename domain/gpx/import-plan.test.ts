@@ -1,7 +1,7 @@
+import { completeTask } from '@/domain/batched-task';
 import type { Spot } from '@/domain/spots/spot';
 import { OAK_RIDGE } from '@/tests/support/spot-fixtures';
 
-import { completeTask } from './batched-task';
 import { createPlanTask, getDefaultSelection } from './import-plan';
 import type { Waypoint } from './waypoint';
 

@@ -1,8 +1,8 @@
+import type { BatchedTask } from '@/domain/batched-task';
 import type { Coordinates } from '@/domain/location/place';
 import { createSpot, type Spot, type SpotKind } from '@/domain/spots/spot';
 import { findZoneAt } from '@/domain/time/suggest-zone';
 
-import type { BatchedTask } from './batched-task';
 import type { GpxContents } from './parse-gpx';
 import type { Waypoint } from './waypoint';
 

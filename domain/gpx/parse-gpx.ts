@@ -1,6 +1,6 @@
+import { completeTask, type BatchedTask } from '@/domain/batched-task';
 import type { ParseResult } from '@/domain/parse-result';
 
-import { completeTask, type BatchedTask } from './batched-task';
 import { GpxReader } from './gpx-reader';
 import type { Waypoint } from './waypoint';
 

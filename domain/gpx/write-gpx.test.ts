@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 
+import { completeTask } from '@/domain/batched-task';
 import { MAX_SHOOTING_OFFSET_MINUTES } from '@/domain/spots/shooting-hours';
 import { SPOT_KINDS, type SpotDetails } from '@/domain/spots/spot';
 import { normalizeSpotName, parseSpotName } from '@/domain/spots/spot-name';
 import { createTestSpot, createTestSpots } from '@/tests/support/spot-fixtures';
 
-import { completeTask } from './batched-task';
 import { listExportParts } from './export-parts';
 import { createImportedSpot, createPlanTask } from './import-plan';
 import { parseGpx } from './parse-gpx';

@@ -1,8 +1,8 @@
 import XmlBuilder from 'fast-xml-builder';
 
+import type { BatchedTask } from '@/domain/batched-task';
 import type { SpotDetails } from '@/domain/spots/spot';
 
-import type { BatchedTask } from './batched-task';
 import { createSpotExtension, EXTENSION_NAMESPACE, toXmlText } from './spot-extension';
 
 export const GPX_MIME_TYPE = 'application/gpx+xml';
