@@ -5,17 +5,16 @@ import { getProStatus, hasProAccess, type ProStatus } from '@/domain/entitlement
 import { isActionAllowed, type GatedAction } from '@/domain/entitlement/gates';
 
 import { useStores } from './use-stores';
+import { useSystemState } from './use-system';
 
 export function useProStatus(): ProStatus {
-  const { entitlement, system } = useStores();
-  const cache = useStore(entitlement, (state) => state.value);
-  return useStore(system, (state) => getProStatus(cache, state.now));
+  const cache = useStore(useStores().entitlement, (state) => state.value);
+  return useSystemState((state) => getProStatus(cache, state.now));
 }
 
 export function useIsPro(): boolean {
-  const { entitlement, system } = useStores();
-  const cache = useStore(entitlement, (state) => state.value);
-  return useStore(system, (state) => hasProAccess(cache, state.now));
+  const cache = useStore(useStores().entitlement, (state) => state.value);
+  return useSystemState((state) => hasProAccess(cache, state.now));
 }
 
 /** Returns a function that runs `runAction` now if `action` is allowed, or else after a purchase. */

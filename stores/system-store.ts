@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { RegionalSettings } from '@/services/system-service';
 
-interface SystemState {
+export interface SystemState {
   /** Epoch milliseconds, refreshed at each minute boundary and on return to the foreground. */
   now: number;
   regionalSettings: RegionalSettings;
