@@ -17,7 +17,7 @@ import { projectCoordinates } from '@/domain/map/projection';
 import { MAX_VIEW_ZOOM } from '@/domain/map/tile';
 import { useMapCamera } from '@/hooks/use-map-camera';
 import { useMapFrame } from '@/hooks/use-map-frame';
-import { useMapObstacles } from '@/hooks/use-map-layout';
+import { useMapObstacles } from '@/hooks/use-map-obstacles';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 import { radii, spacing } from '@/styles/tokens';
 

@@ -1,17 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
-import { ModalLayer } from '@/components/ui/modal-layer';
+import { ModalLayer, type ModalPanelProps } from '@/components/ui/modal-layer';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { formatCoordinates } from '@/domain/coordinates/format-coordinates';
 import type { Coordinates } from '@/domain/location/place';
 import { useAnnouncement } from '@/hooks/use-announcement';
-import { useMapViewport } from '@/hooks/use-map-layout';
+import { useMapViewport } from '@/hooks/use-map-viewport';
 import { useServices } from '@/hooks/use-services';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { spacing } from '@/styles/tokens';
@@ -37,13 +37,15 @@ export function MapPicker(props: MapPickerProps): ReactElement {
       isOpen={props.isOpen}
       label={TITLE}
       onClose={props.onClose}
-      renderContent={(progress) => <PickerContent {...props} progress={progress} />}
+      renderContent={(progress, titleRef) => (
+        <PickerContent {...props} progress={progress} titleRef={titleRef} />
+      )}
     />
   );
 }
 
-function PickerContent(props: MapPickerProps & { progress: SharedValue<number> }): ReactElement {
-  const { initialCenter, initialPin, progress, onSelect, onClose, onError } = props;
+function PickerContent(props: MapPickerProps & ModalPanelProps): ReactElement {
+  const { initialCenter, initialPin, progress, titleRef, onSelect, onClose, onError } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { system } = useServices();
@@ -68,6 +70,7 @@ function PickerContent(props: MapPickerProps & { progress: SharedValue<number> }
     <Animated.View style={[styles.picker, fadeStyle]}>
       <Screen
         title={TITLE}
+        titleRef={titleRef}
         headerControls={
           <IconButton icon="close" label="Cancel" variant="header" onPress={onClose} />
         }

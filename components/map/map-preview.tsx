@@ -9,7 +9,8 @@ import { createCamera, getScreenPoint, type Size } from '@/domain/map/camera';
 import type { Rectangle } from '@/domain/map/label-layout';
 import { projectCoordinates } from '@/domain/map/projection';
 import { useMapFrame } from '@/hooks/use-map-frame';
-import { useMapObstacles, useMapViewport } from '@/hooks/use-map-layout';
+import { useMapObstacles } from '@/hooks/use-map-obstacles';
+import { useMapViewport } from '@/hooks/use-map-viewport';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { MIN_TOUCH_TARGET, radii, shadows, spacing } from '@/styles/tokens';
 
