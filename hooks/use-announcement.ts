@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has a screen reader speak `text` when it appears or changes. iOS has no live regions. */
+/** Announces `text` to the screen reader when it appears or changes. iOS has no live regions. */
 export function useAnnouncement(text: string | undefined): void {
   useEffect(() => {
     if (text) AccessibilityInfo.announceForAccessibility(text);

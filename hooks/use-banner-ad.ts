@@ -19,14 +19,14 @@ export function useBannerAd(): boolean {
 
   useEffect(() => {
     if (!isEligible) return;
-    let isCancelled = false;
+    let isCanceled = false;
     void withTimeout(ads.showBanner(), BANNER_AD_TIMEOUT_MS)
       .catch((): AdOutcome => 'failed')
       .then((outcome) => {
-        if (!isCancelled) setIsLoaded(outcome === 'loaded');
+        if (!isCanceled) setIsLoaded(outcome === 'loaded');
       });
     return () => {
-      isCancelled = true;
+      isCanceled = true;
       setIsLoaded(false);
     };
   }, [ads, isEligible]);

@@ -25,14 +25,14 @@ export function useEntitlementRequest(): (request: Promise<Entitlement>) => Prom
       now,
     );
 
-    // A slow "none" must not undo a purchase that completed while it was in flight.
+    // A response without Pro must not overwrite a purchase that completed during `request`.
     const isOutdated = !grantsPro && entitlement.getState().value !== cacheAtStart;
     if (!isOutdated) {
       entitlement
         .getState()
         .update((cache) => applyBillingResponse(cache, response, now))
         .catch(() => {
-          // Only a Pro user loses anything to an unsaved response: access on the next offline launch.
+          // A failed write affects only a Pro user, who has no access on the next offline launch.
           if (grantsPro) showToast("Couldn't save your Pro status on this phone.", 'error');
         });
     }

@@ -23,14 +23,14 @@ interface MapCamera {
 }
 
 const ZOOM_TRANSITION = { duration: durationsMs.normal, easing: Easing.out(Easing.cubic) };
-/** A single tap waits this long for a second one. */
+/** The maximum interval between the taps of a double tap. */
 const DOUBLE_TAP_DELAY_MS = 250;
 const TAP_TOLERANCE = 10;
 const DOUBLE_TAP_TOLERANCE = 30;
 
 export function useMapCamera({ initialCamera, viewport, onTap }: MapCameraOptions): MapCamera {
   const liveCamera = useSharedValue(initialCamera);
-  /** Where the running animation ends, so that quick zoom steps add up. */
+  /** The end value of the running animation, so that consecutive zoom steps accumulate. */
   const targetCamera = useSharedValue(initialCamera);
   const [settledCamera, setSettledCamera] = useState(initialCamera);
 

@@ -18,7 +18,7 @@ export interface PlaceActions {
   dismiss(): void;
 }
 
-/** The ways to choose the place of `target`. Each discards a pending fix and calls `onDismiss`. */
+/** Returns the actions that set `target`'s place. Each cancels a pending fix, then dismisses. */
 export function usePlaceActions(
   target: PlaceTarget = 'active',
   onDismiss?: () => void,

@@ -104,7 +104,7 @@ describe('places', () => {
     expect(screen.getByLabelText(ACTIVE_PLACE_CHIP)).toBeOnTheScreen();
   });
 
-  test("a new fix for a column does not lend its age to the active place's fix", async () => {
+  test("a new fix for a column marks the active place's fix as earlier", async () => {
     const activePlace = { ...DEFAULT_PLACE, type: 'current' } as const;
     const { location } = await openCompare({ settings: { activePlace, lastFix: activePlace } });
     location.coordinates = { lat: 47, lon: -92 };

@@ -63,7 +63,7 @@ test.each([
   expect(storage.entries.get(ENTITLEMENT_KEY)).toBe(cacheText);
 });
 
-test('a cancelled purchase shows no message', async () => {
+test('a canceled purchase shows no message', async () => {
   await openPaywall({ purchaseOutcome: 'cancel' });
   await pressButton(BUY);
 

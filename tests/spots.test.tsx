@@ -72,7 +72,7 @@ test('acceptance check 11: without a last fix the place becomes manual', async (
   expect(screen.getByLabelText('Change place, 45° N, 93° W')).toBeOnTheScreen();
 });
 
-test('cancelling the confirmation keeps the spot', async () => {
+test('canceling the confirmation keeps the spot', async () => {
   await renderAppWithSpots([OAK_RIDGE]);
   await openSpotsTab();
   await selectSpotAction('Oak Ridge stand', 'Delete');

@@ -41,7 +41,7 @@ it('reports the cached forecasts in query order', () => {
   expect(onComplete.mock.calls).toEqual([[queries.map(findCachedForecast)]]);
 });
 
-it('stops computing a cancelled job', () => {
+it('stops computing a canceled job', () => {
   const queries = createQueries(4);
   const cancelJob = scheduleForecasts(queries);
   jest.runOnlyPendingTimers();
@@ -50,7 +50,7 @@ it('stops computing a cancelled job', () => {
   expect(queries.filter(findCachedForecast)).toHaveLength(2);
 });
 
-it('runs the next job after a cancelled one', () => {
+it('runs the next job after a canceled one', () => {
   const onComplete = jest.fn();
   const cancelJob = scheduleForecasts(createQueries(5));
   scheduleForecasts(createQueries(6), onComplete);

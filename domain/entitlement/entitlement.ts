@@ -51,7 +51,7 @@ export function hasProAccess(cache: EntitlementCache, nowMs: number): boolean {
   return status !== 'free' && status !== 'expired';
 }
 
-/** Returns the cache after a response from the store. No response removes lifetime access. */
+/** Returns the cache after a response from the store. Lifetime access is never removed. */
 export function applyBillingResponse(
   cache: EntitlementCache,
   response: Entitlement,

@@ -31,7 +31,7 @@ export class GpxReader {
     this.parser.on('cdata', (text) => this.appendText(text));
   }
 
-  /** Returns the cause that makes the rest of the file not worth reading, if there is one. */
+  /** Returns the code of an error that stops parsing, or null if there is none yet. */
   findErrorCode(): 'notGpx' | 'notUtf8' | 'tooManyWaypoints' | null {
     if (this.rootName !== null && this.rootName !== 'gpx') return 'notGpx';
     if (this.hasUndecodedName) return 'notUtf8';

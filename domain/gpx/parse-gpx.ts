@@ -15,7 +15,7 @@ export interface GpxContents {
 
 type GpxResult = ParseResult<GpxContents, GpxErrorCode>;
 
-/** Characters parsed per batch: a few frames of work without a JIT. */
+/** Characters parsed per batch: a few frame intervals of CPU time without a JIT. */
 const BATCH_LENGTH = 32_000;
 /** Characters at each end of the file that are searched to classify a syntax error. */
 const EDGE_LENGTH = 1000;

@@ -6,7 +6,7 @@ export const coordinatesSchema = z.object({
 });
 export type Coordinates = z.infer<typeof coordinatesSchema>;
 
-/** Any non-empty `timeZone` is valid: a zone that this phone does not know must survive a read. */
+/** Any non-empty `timeZone` is valid: a record must parse even if the runtime lacks its zone. */
 export const zonedCoordinatesSchema = coordinatesSchema.extend({ timeZone: z.string().min(1) });
 export type ZonedCoordinates = z.infer<typeof zonedCoordinatesSchema>;
 

@@ -16,7 +16,7 @@ export interface Camera extends Point {
   zoom: number;
 }
 
-/** Shows a large lake with the towns around it. */
+/** The initial zoom at known coordinates: about 430 m per dp at latitude 45. */
 const SPOT_ZOOM = 8;
 const WORLD_CAMERA: Camera = { x: 0.35, y: 0.42, zoom: 0 };
 

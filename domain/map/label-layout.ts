@@ -34,7 +34,7 @@ const POINT_KINDS: readonly LabelKind[] = ['city', 'town'];
 const GLYPH_WIDTHS = { uppercase: 0.72, mixedCase: 0.6 };
 const LINE_HEIGHT = 1.2;
 const DOT_CLEARANCE = 4;
-/** Lets a lake's name stand beside a pin on that lake. */
+/** The offset in dp at which a lake's label clears a pin on its anchor. */
 const LAKE_CLEARANCE = 24;
 const LABEL_GAP = 6;
 const EDGE_MARGIN = 4;

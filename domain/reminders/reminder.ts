@@ -16,7 +16,7 @@ export const MAX_REMINDER_COUNT = 64;
 
 /** Each day is computed separately, so one period can round differently in two forecasts. */
 const START_TOLERANCE_MS = 5 * MS_PER_MINUTE;
-/** About 1 km. Two fixes of one location are never identical. */
+/** About 1 km. Repeated fixes at one location differ by their measurement error. */
 const COORDINATE_TOLERANCE_DEGREES = 0.01;
 
 /** The data of a reminder's notification. */

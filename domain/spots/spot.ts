@@ -8,7 +8,7 @@ import { shootingHoursSchema } from './shooting-hours';
 export const SPOT_KINDS = ['hunting', 'fishing'] as const;
 export type SpotKind = (typeof SPOT_KINDS)[number];
 
-/** The name has no maximum length here: that rule applies to input and must not hide a spot. */
+/** The name has no maximum length here: a stored spot with a longer name must still parse. */
 export const spotSchema = zonedCoordinatesSchema.extend({
   id: z.string().min(1),
   name: z.string().min(1),

@@ -9,7 +9,7 @@ export function cleanLine(line: TileShape): TileShape | null {
 
 /** Drops the closing point. Returns null when rounding to tile units left the ring without area. */
 export function cleanRing(ring: TileShape, address: TileAddress): TileShape | null {
-  const points = removeRedundantPoints(ring.map((point) => hideWorldEdge(point, address)));
+  const points = removeRedundantPoints(ring.map((point) => moveWorldEdgeToBuffer(point, address)));
   return points.length >= 4 ? points.slice(0, -1) : null;
 }
 
@@ -17,7 +17,7 @@ export function cleanRing(ring: TileShape, address: TileAddress): TileShape | nu
  * The sources cut land at the antimeridian and the projection cuts Antarctica at its southern
  * limit. Moving those points into the buffer keeps the cuts from being outlined as coast.
  */
-function hideWorldEdge([x, y]: TilePoint, address: TileAddress): TilePoint {
+function moveWorldEdgeToBuffer([x, y]: TilePoint, address: TileAddress): TilePoint {
   const extent = TILE_EXTENTS[address.zoom];
   const lastIndex = 2 ** address.zoom - 1;
   const southY = address.y === lastIndex && y >= extent ? extent + TILE_BUFFER : y;

@@ -11,7 +11,7 @@ function loadLibrary(): typeof ExpoNotifications {
   return require('expo-notifications');
 }
 
-/** Data travels as one JSON string: iOS stores it as a property list, which has no null. */
+/** Encodes `data` as one JSON string: iOS stores a property list, which has no null. */
 function encodeData(data: Record<string, unknown>): { json: string } {
   return { json: JSON.stringify(data) };
 }

@@ -103,12 +103,12 @@ function buildCountryDivisions(divisions: Feature<Geometry, StateProperties>[]):
   if (divisions[0]?.properties.adm0_a3 === 'USA') return { features: [], labels };
 
   const collection: FeatureCollection = { type: 'FeatureCollection', features: divisions };
-  const shared = topology({ divisions: collection });
+  const divisionTopology = topology({ divisions: collection });
   const lines: MapFeature = {
     layer: isCountySized ? 'counties' : 'states',
     geometry: mesh(
-      shared as Topology,
-      shared.objects.divisions as GeometryCollection,
+      divisionTopology as Topology,
+      divisionTopology.objects.divisions as GeometryCollection,
       (a, b) => a !== b,
     ),
     minTileZoom: isCountySized ? 6 : getTileZoom(Math.max(minZoom - 1, STATE_LABEL.minViewZoom)),

@@ -1,6 +1,6 @@
 import type { Bounds, Position } from '../geometry';
 
-/** The size limit is spent where most users hunt and fish, and least near the poles. */
+/** Limits the archive size: `high` in HIGH_DETAIL_REGIONS, `low` beyond POLAR_LATITUDE. */
 export type DetailLevel = 'high' | 'medium' | 'low';
 
 const HIGH_DETAIL_REGIONS: Record<string, Bounds> = {

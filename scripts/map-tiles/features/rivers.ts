@@ -49,7 +49,7 @@ function buildTributaries(mainLines: Position[][]): Position[][] {
 /** Restores the confluence, whose fragments were left out as part of the main river. */
 function extendToMainRiver(line: Position[], mainVertices: PositionIndex): Position[] {
   const [start, end] = [line[0], line.at(-1)].map(
-    (tip) => mainVertices.findNeighbors(tip as Position, MAX_CONFLUENCE_DISTANCE_KM)[0],
+    (endpoint) => mainVertices.findNeighbors(endpoint as Position, MAX_CONFLUENCE_DISTANCE_KM)[0],
   );
   if (start && start.distanceKm <= (end?.distanceKm ?? Infinity)) return [start.position, ...line];
   return end ? [...line, end.position] : line;

@@ -9,7 +9,7 @@ const EXCLUDED_FEATURE_CODES = ['PPLX', 'PPLH', 'PPLQ', 'PPLW', 'PPLCH'];
 const MIN_CITY_POPULATION = 100_000;
 const LABEL_SPACING_DP = { x: 72, y: 40 };
 const FIRST_VIEW_ZOOM = 3;
-/** A place that has no room by this view zoom is left out. */
+/** A place whose label still collides at this view zoom is omitted. */
 const LAST_VIEW_ZOOM = 10.5;
 const VIEW_ZOOM_STEP = 0.5;
 /** The population that a place needs at FIRST_VIEW_ZOOM, and its divisor for each further zoom. */

@@ -5,7 +5,7 @@ import { PositionIndex } from '../position-index';
 import { findSpanningTrees, type Edge } from '../spanning-forest';
 
 interface Branch {
-  /** Node indexes, from the tip toward the root. */
+  /** Node indexes, from the leaf toward the root. */
   nodes: number[];
   lengthKm: number;
 }
@@ -50,7 +50,7 @@ function listLongBranches(tree: Edge[]): Branch[] {
     return [longest, ...siblings.filter(isLong), ...subtrees.flatMap(({ others }) => others)];
   }
 
-  // The tip that is farthest from any node is one end of the tree's longest path.
+  // The leaf that is farthest from any node is one end of the tree's longest path.
   const [{ nodes }] = splitBranches((tree[0] as Edge).start);
   return splitBranches(nodes[0] as number).filter(isLong);
 }
