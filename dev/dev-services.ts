@@ -28,12 +28,10 @@ function createBilling(storage: StorageService, options: FakeOptions): FakeBilli
 
 function createNotifications(options: FakeOptions): FakeNotifications | null {
   if (!options.notifications && !options.failNotifications && !options.reminderCount) return null;
-  const notifications = new FakeNotifications();
+  const reminders = createSampleReminders(options.reminderCount);
+  const notifications = new FakeNotifications(reminders.map(createNotificationRequest));
   notifications.permission = options.notifications ?? 'granted';
   notifications.failingOperation = options.failNotifications ?? null;
-  for (const reminder of createSampleReminders(options.reminderCount)) {
-    notifications.pending.set(reminder.id, createNotificationRequest(reminder));
-  }
   return notifications;
 }
 

@@ -11,7 +11,7 @@ type NotificationOperation = (typeof NOTIFICATION_OPERATIONS)[number];
 
 /** An in-memory pending list. It delivers nothing, so past entries remain, as on a late Android. */
 export class FakeNotifications implements NotificationService {
-  readonly pending = new Map<string, NotificationRequest>();
+  readonly pending: Map<string, NotificationRequest>;
   permission: NotificationPermission = 'granted';
   failingOperation: NotificationOperation | null = null;
   permissionRequestCount = 0;
@@ -19,6 +19,10 @@ export class FakeNotifications implements NotificationService {
 
   private tapListener: ((data: unknown) => void) | null = null;
   private unhandledTap: { data: unknown } | null = null;
+
+  constructor(pendingRequests: readonly NotificationRequest[] = []) {
+    this.pending = new Map(pendingRequests.map((request) => [request.id, request]));
+  }
 
   async getPermission(): Promise<NotificationPermission> {
     this.throwIfFailing('permission');

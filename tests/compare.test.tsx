@@ -9,6 +9,7 @@ import {
   pressByRole,
   returnAppToForeground,
 } from './support/interactions';
+import type { RenderAppOptions } from './support/render-app';
 import { MILLE_LACS } from './support/spot-fixtures';
 import { openSpotsTab, renderAppWithSpots, selectSpotAction } from './support/spot-interactions';
 import { DEFAULT_PLACE } from './support/stored-settings';
@@ -18,7 +19,7 @@ const ACTIVE_PLACE_CHIP = 'Change place, 45° N, 93° W';
 const EXPIRING_SUBSCRIPTION = createSubscription('2027-11-13T00:00:00.000Z');
 const AFTER_EXPIRY = '2027-11-17T09:00:00-06:00';
 
-async function openCompare(options: Parameters<typeof renderAppWithSpots>[1] = {}) {
+async function openCompare(options: RenderAppOptions = {}) {
   const services = await renderAppWithSpots([MILLE_LACS, DENVER_SPOT], options);
   await pressByRole('tab', 'Compare');
   return services;

@@ -1,7 +1,13 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
-import { enterText, performAction, pressButton, pressByRole } from './support/interactions';
+import {
+  enterCoordinates,
+  enterText,
+  performAction,
+  pressButton,
+  pressByRole,
+} from './support/interactions';
 import { renderApp } from './support/render-app';
 
 const SEARCH_LABEL = 'Search city or time zone';
@@ -9,11 +15,6 @@ const SEARCH_LABEL = 'Search city or time zone';
 async function openCoordinateEntry() {
   await renderApp();
   await pressButton(/^Enter coordinates/);
-}
-
-async function enterCoordinates(latitudeText: string, longitudeText: string) {
-  await enterText('Latitude', latitudeText);
-  await enterText('Longitude', longitudeText);
 }
 
 async function emitInputEvent(label: string, eventName: 'blur' | 'submitEditing') {

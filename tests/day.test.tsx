@@ -1,18 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
+import { openCalendar } from './support/calendar-interactions';
 import { BEFORE_SKIPPED_DATE } from './support/compare-fixtures';
-import { createSubscription, LIFETIME_ENTITLEMENT } from './support/entitlement-fixtures';
-import { pressButton, pressByRole, returnAppToForeground } from './support/interactions';
-import { renderApp } from './support/render-app';
-import { DEFAULT_PLACE } from './support/stored-settings';
+import { createSubscription } from './support/entitlement-fixtures';
+import { pressButton, returnAppToForeground } from './support/interactions';
+import type { RenderAppOptions } from './support/render-app';
 
-async function openDay(longDate: string, options: Parameters<typeof renderApp>[0] = {}) {
-  await renderApp({
-    settings: { activePlace: DEFAULT_PLACE },
-    entitlement: LIFETIME_ENTITLEMENT,
-    ...options,
-  });
-  await pressByRole('tab', 'Calendar');
+async function openDay(longDate: string, options: RenderAppOptions = {}) {
+  await openCalendar(options);
   await pressButton(new RegExp(`^${longDate},`));
 }
 

@@ -3,7 +3,12 @@ import { Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { ClipPath } from 'react-native-svg';
 
-import { enterText, performAction, pressAndroidBack, pressButton } from './support/interactions';
+import {
+  enterCoordinates,
+  performAction,
+  pressAndroidBack,
+  pressButton,
+} from './support/interactions';
 import { openSpotsTab, renderAppWithSpots } from './support/spot-interactions';
 
 const PICKER_LAYOUT = { x: 0, y: 0, width: 390, height: 600 };
@@ -28,11 +33,6 @@ async function showPreview() {
 async function openPicker() {
   await pressButton(/^Map\./);
   await measureView('picker-viewport', PICKER_LAYOUT);
-}
-
-async function enterCoordinates(latitude: string, longitude: string) {
-  await enterText('Latitude', latitude);
-  await enterText('Longitude', longitude);
 }
 
 async function tapMap(x: number, y: number) {

@@ -1,19 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createSpotPlace } from '@/domain/location/resolve-place';
-
 import { performAction, pressButton } from './support/interactions';
 import { renderApp } from './support/render-app';
 import { createTestSpot, OAK_RIDGE } from './support/spot-fixtures';
-import { renderAppWithSpots } from './support/spot-interactions';
+import { renderAppWithActiveSpot } from './support/spot-interactions';
 import { DEFAULT_PLACE } from './support/stored-settings';
 
-function renderActiveSpot(spot) {
-  return renderAppWithSpots([spot], { settings: { activePlace: createSpotPlace(spot) } });
-}
-
 test('a shared day lists its rating, periods, sun times and zone', async () => {
-  const { system } = await renderActiveSpot(OAK_RIDGE);
+  const { system } = await renderAppWithActiveSpot(OAK_RIDGE);
   await pressButton('Share this day');
 
   expect(system.sharedTexts[0].split('\n')).toEqual([
@@ -32,7 +26,7 @@ test('a shared day lists its rating, periods, sun times and zone', async () => {
 });
 
 test('a shared period gives its window, moon event and zone', async () => {
-  const { system } = await renderActiveSpot(OAK_RIDGE);
+  const { system } = await renderAppWithActiveSpot(OAK_RIDGE);
   await performAction(() => fireEvent.press(screen.getAllByLabelText(/^Major period, 9:34/)[0]));
   await pressButton('Share');
 
@@ -54,7 +48,7 @@ test('a manual place is shared with no coordinates', async () => {
 test.each(['45, -93', 'Stand 45.123 -93.456', 'N45 07.380 W93 27.360'])(
   'the spot name "%s" is omitted because it holds coordinates',
   async (name) => {
-    const { system } = await renderActiveSpot(createTestSpot('stand', { name }));
+    const { system } = await renderAppWithActiveSpot(createTestSpot('stand', { name }));
     await pressButton('Share this day');
 
     expect(system.sharedTexts[0]).toMatch(/^Friday, Nov 12, 2027\n/);
@@ -62,7 +56,7 @@ test.each(['45, -93', 'Stand 45.123 -93.456', 'N45 07.380 W93 27.360'])(
 );
 
 test('a failure to open the share sheet is reported', async () => {
-  const { system } = await renderActiveSpot(OAK_RIDGE);
+  const { system } = await renderAppWithActiveSpot(OAK_RIDGE);
   jest.spyOn(system, 'shareText').mockRejectedValue(new Error('Simulated failure.'));
   await pressButton('Share this day');
 

@@ -1,20 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
-import { createSpotPlace } from '@/domain/location/resolve-place';
-
 import { enterText, pressButton, pressByRole } from './support/interactions';
 import { createTestSpot, OAK_RIDGE } from './support/spot-fixtures';
-import { openSpotsTab, renderAppWithSpots, selectSpotAction } from './support/spot-interactions';
+import {
+  openSpotsTab,
+  renderAppWithActiveSpot,
+  selectSpotAction,
+} from './support/spot-interactions';
 import { UNUSUAL_DAYS } from './support/unusual-days';
 
 const shootingHours = { startOffsetMinutes: -30, endOffsetMinutes: 30 };
 
-async function renderActiveSpot(spot, now?: string) {
-  await renderAppWithSpots([spot], { now, settings: { activePlace: createSpotPlace(spot) } });
-}
-
 async function editSpot(spot) {
-  await renderActiveSpot(spot);
+  await renderAppWithActiveSpot(spot);
   await openSpotsTab();
   await selectSpotAction(spot.name, 'Edit');
 }
@@ -30,7 +28,7 @@ async function saveAndOpenToday() {
 }
 
 test('shooting hours are off by default', async () => {
-  await renderActiveSpot(OAK_RIDGE);
+  await renderAppWithActiveSpot(OAK_RIDGE);
 
   expect(screen.queryByText('My shooting hours')).toBeNull();
 });
@@ -100,7 +98,10 @@ test.each([
 ])('on %s the hours read %s', async (name, expectedText) => {
   const { now, settings } = UNUSUAL_DAYS[name];
   const { lat, lon, timeZone } = settings.activePlace;
-  await renderActiveSpot(createTestSpot('stand', { lat, lon, timeZone, shootingHours }), now);
+  await renderAppWithActiveSpot(
+    createTestSpot('stand', { lat, lon, timeZone, shootingHours }),
+    now,
+  );
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });

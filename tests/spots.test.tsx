@@ -10,6 +10,7 @@ import { createTestSpots, MILLE_LACS, OAK_RIDGE } from './support/spot-fixtures'
 import {
   getListedSpotNames,
   openSpotsTab,
+  renderAppWithActiveSpot,
   renderAppWithSpots,
   selectSpotAction,
 } from './support/spot-interactions';
@@ -42,7 +43,7 @@ async function layOutList(visibleRowCount: number) {
 
 test('acceptance check 4: phone time shifts a saved Denver spot by one hour', async () => {
   const spot = { ...OAK_RIDGE, timeZone: 'America/Denver' };
-  await renderAppWithSpots([spot], { settings: { activePlace: createSpotPlace(spot) } });
+  await renderAppWithActiveSpot(spot);
   const denverMinutes = getDisplayedTimes().map(parseMinuteOfDay);
   await pressByRole('tab', 'Settings');
   await pressByRole('radio', 'Phone time');

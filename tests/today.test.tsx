@@ -7,7 +7,7 @@ import { MS_PER_MINUTE } from '@/domain/time/instant';
 
 import {
   advanceTime,
-  enterText,
+  enterCoordinates,
   performAction,
   pressAndroidBack,
   pressButton,
@@ -32,8 +32,7 @@ describe('Today', () => {
   test('acceptance check 1: shows the full forecast offline, with no ad space', async () => {
     const { ads } = await renderApp({ services: { connectivity: new FakeConnectivity(false) } });
     await pressButton(/^Enter coordinates/);
-    await enterText('Latitude', '45.0');
-    await enterText('Longitude', '−93.0');
+    await enterCoordinates('45.0', '−93.0');
     await pressButton('Save');
 
     expect(screen.getAllByTestId('period-button')).toHaveLength(4);

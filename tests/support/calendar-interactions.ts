@@ -2,13 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { LIFETIME_ENTITLEMENT } from './entitlement-fixtures';
 import { advanceTime, ANIMATION_SETTLE_MS, pressByRole } from './interactions';
-import { renderApp } from './render-app';
+import { renderApp, type RenderAppOptions } from './render-app';
 import { DEFAULT_PLACE } from './stored-settings';
 
-type RenderOptions = Parameters<typeof renderApp>[0];
-
 /** Launches the app as a Pro user and opens the Calendar tab. */
-export async function openCalendar(options: RenderOptions = {}) {
+export async function openCalendar(options: RenderAppOptions = {}) {
   const services = await renderApp({
     entitlement: LIFETIME_ENTITLEMENT,
     ...options,

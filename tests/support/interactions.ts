@@ -35,6 +35,11 @@ export async function enterText(label: string | RegExp, text: string) {
   await performAction(() => fireEvent.changeText(input, text));
 }
 
+export async function enterCoordinates(latitudeText: string, longitudeText: string) {
+  await enterText('Latitude', latitudeText);
+  await enterText('Longitude', longitudeText);
+}
+
 export async function pressAndroidBack() {
   if (Platform.OS !== 'android') {
     throw new Error(`pressAndroidBack needs the android preset, but Platform.OS is ${Platform.OS}`);

@@ -1,9 +1,7 @@
-import { FakeNotifications } from '@/dev/fake-notifications';
 import { getDayForecast } from '@/domain/forecast/forecast-cache';
 import { createSpotPlace } from '@/domain/location/resolve-place';
 import { createReminder, type Reminder } from '@/domain/reminders/reminder';
 import type { Spot } from '@/domain/spots/spot';
-import { createNotificationRequest } from '@/services/reminder-scheduling';
 
 /** Returns a 30-minute reminder for the last period of `date`, in the zone of `spot`. */
 export function createTestReminder(spot: Spot, date = '2027-11-12'): Reminder {
@@ -11,12 +9,4 @@ export function createTestReminder(spot: Spot, date = '2027-11-12'): Reminder {
   const period = getDayForecast({ date, lat: spot.lat, lon: spot.lon, zone }).periods.at(-1);
   if (!period) throw new Error(`Spot "${spot.id}" has no period on ${date}.`);
   return createReminder({ ...createSpotPlace(spot), spot }, period, 30, { zone, clock: '12h' });
-}
-
-export function createNotifications(reminders: Reminder[]): FakeNotifications {
-  const notifications = new FakeNotifications();
-  for (const reminder of reminders) {
-    notifications.pending.set(reminder.id, createNotificationRequest(reminder));
-  }
-  return notifications;
 }

@@ -1,25 +1,26 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { FakeNotifications } from '@/dev/fake-notifications';
 import { FakeStorage } from '@/dev/fake-storage';
 import { createSpotPlace } from '@/domain/location/resolve-place';
 import type { Reminder } from '@/domain/reminders/reminder';
+import { createNotificationRequest } from '@/services/reminder-scheduling';
 
 import { performAction, pressButton, pressByRole } from './interactions';
-import { createNotifications } from './reminder-fixtures';
-import { renderApp } from './render-app';
+import { renderApp, type RenderAppOptions } from './render-app';
 import { createSpotEntries, MILLE_LACS, OAK_RIDGE } from './spot-fixtures';
 
 /** Launches on Today at Oak Ridge, with Mille Lacs also saved and `reminders` pending. */
 export function renderAppWithReminders(
   reminders: Reminder[] = [],
-  { settings, services, ...options }: NonNullable<Parameters<typeof renderApp>[0]> = {},
+  { settings, services, ...options }: RenderAppOptions = {},
 ) {
   return renderApp({
     ...options,
     settings: { activePlace: createSpotPlace(OAK_RIDGE), ...settings },
     services: {
       storage: new FakeStorage(createSpotEntries([OAK_RIDGE, MILLE_LACS])),
-      notifications: createNotifications(reminders),
+      notifications: new FakeNotifications(reminders.map(createNotificationRequest)),
       ...services,
     },
   });

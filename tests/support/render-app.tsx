@@ -31,7 +31,7 @@ interface FakeServices {
   tiles: FakeTiles;
 }
 
-interface RenderAppOptions {
+export interface RenderAppOptions {
   /** Cached before the launch, and remembered by the fake store. */
   entitlement?: Entitlement;
   /** ISO instant with an offset. */

@@ -1,20 +1,26 @@
 import { screen } from '@testing-library/react-native';
 
 import { FakeStorage } from '@/dev/fake-storage';
+import { createSpotPlace } from '@/domain/location/resolve-place';
 import type { Spot } from '@/domain/spots/spot';
 
-import { enterText, pressButton, pressByRole } from './interactions';
-import { renderApp } from './render-app';
+import { enterCoordinates, enterText, pressButton, pressByRole } from './interactions';
+import { renderApp, type RenderAppOptions } from './render-app';
 import { createSpotEntries } from './spot-fixtures';
 import { DEFAULT_PLACE } from './stored-settings';
 
 /** Launches the app on Today with `spots` in storage. */
-export function renderAppWithSpots(spots: Spot[], options: Parameters<typeof renderApp>[0] = {}) {
+export function renderAppWithSpots(spots: Spot[], options: RenderAppOptions = {}) {
   return renderApp({
     settings: { activePlace: DEFAULT_PLACE },
     services: { storage: new FakeStorage(createSpotEntries(spots)) },
     ...options,
   });
+}
+
+/** Launches the app on Today with `spot` in storage and as the active place. */
+export function renderAppWithActiveSpot(spot: Spot, now?: string) {
+  return renderAppWithSpots([spot], { now, settings: { activePlace: createSpotPlace(spot) } });
 }
 
 export async function openSpotsTab() {
@@ -37,6 +43,5 @@ export async function selectSpotAction(spotName: string, action: string) {
 export async function enterNewSpot(name: string) {
   await pressButton(/^Add (a )?spot$/);
   await enterText('Name', name);
-  await enterText('Latitude', '44.5');
-  await enterText('Longitude', '-92.5');
+  await enterCoordinates('44.5', '-92.5');
 }
