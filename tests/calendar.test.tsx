@@ -46,16 +46,23 @@ describe('the Calendar tab of a free user', () => {
   });
 });
 
-test('locks when Pro ends while it is open', async () => {
-  await openCalendar({
-    entitlement: createSubscription('2027-11-13T00:00:00.000Z'),
-    services: { connectivity: new FakeConnectivity(false) },
+describe('the open Calendar after Pro ends', () => {
+  beforeEach(async () => {
+    await openCalendar({
+      entitlement: createSubscription('2027-11-13T00:00:00.000Z'),
+      services: { connectivity: new FakeConnectivity(false) },
+    });
+    await returnAppToForeground({ now: '2027-11-20T09:00:00-06:00' });
   });
-  await returnAppToForeground({ now: '2027-11-20T09:00:00-06:00' });
 
-  expect(getRatedDayCells()).toHaveLength(0);
-  await pressButton('See Pro plans');
-  expect(screen.getByText('Restore')).toBeOnTheScreen();
+  test('shows no ratings', () => {
+    expect(getRatedDayCells()).toHaveLength(0);
+  });
+
+  test('links to the Paywall', async () => {
+    await pressButton('See Pro plans');
+    expect(screen.getByText('Restore')).toBeOnTheScreen();
+  });
 });
 
 test('marks today', async () => {

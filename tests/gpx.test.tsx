@@ -44,12 +44,17 @@ async function readStoredSpots(storage: FakeStorage): Promise<Spot[]> {
 }
 
 describe('preview', () => {
-  test('it shows zones, changed names and skipped waypoints', async () => {
+  test.each([
+    ['its zone', /^Elk wallow, Hunting, .*Denver time$/],
+    ['a generated name', /^Waypoint 3, .*No name in the file$/],
+    ['a shortened name', /^The deep hole.*Name shortened$/],
+  ])('a waypoint starts selected and shows %s', async (_description, expectedLabel) => {
     await openPreview();
+    expect(screen.getByLabelText(expectedLabel)).toBeChecked();
+  });
 
-    expect(screen.getByLabelText(/^Elk wallow, Hunting, .*Denver time$/)).toBeChecked();
-    expect(screen.getByLabelText(/^Waypoint 3, .*No name in the file$/)).toBeChecked();
-    expect(screen.getByLabelText(/^The deep hole.*Name shortened$/)).toBeChecked();
+  test('skipped waypoints are counted by cause', async () => {
+    await openPreview();
     expect(
       screen.getByText(
         'Skipped: 1 already saved, 1 repeated in the file, 1 with invalid coordinates.',

@@ -95,14 +95,22 @@ describe('the list', () => {
     expect(getListedDates()).toEqual(['Sat, Nov 13', 'Sat, Nov 20']);
   });
 
-  test('recovers from a failed read', async () => {
+  async function openListWithFailedRead() {
     const { notifications } = await renderAppWithReminders(REMINDERS);
     notifications.failingOperation = 'list';
     await openReminderList();
+    return notifications;
+  }
+
+  test('reports a failed read', async () => {
+    await openListWithFailedRead();
     expect(screen.getByText("Couldn't load your reminders")).toBeOnTheScreen();
+  });
+
+  test('retries a failed read', async () => {
+    const notifications = await openListWithFailedRead();
     notifications.failingOperation = null;
     await pressButton('Try again');
-
     expect(getListedDates()).toHaveLength(3);
   });
 
@@ -139,13 +147,16 @@ describe('a notification tap', () => {
     expect(screen.getByText('This day needs Pro')).toBeOnTheScreen();
   });
 
-  test('opens the day on a cold start, and not on the next launch', async () => {
+  test('opens the day on a cold start', async () => {
+    await renderAppWithReminders([], { services: { notifications: createTappedNotifications() } });
+    expect(screen.getByText(DAY_SCREEN_TEXT)).toBeOnTheScreen();
+  });
+
+  test('is not handled again on the next launch', async () => {
     const services = await renderAppWithReminders([], {
       services: { notifications: createTappedNotifications() },
     });
-    expect(screen.getByText(DAY_SCREEN_TEXT)).toBeOnTheScreen();
     await relaunchApp(services);
-
     expect(screen.queryByText(DAY_SCREEN_TEXT)).toBeNull();
   });
 

@@ -52,20 +52,24 @@ describe('computeRatingParts', () => {
     });
   });
 
-  it('caps overlap points at 2 and still lists every match', () => {
+  describe('with three overlapping periods', () => {
     const periods = [
       createPeriod('05:30', '06:30'),
       createPeriod('07:30', '08:30'),
       createPeriod('12:00', '13:00'),
       createPeriod('16:30', '17:30'),
     ];
-    expect(ratePeriods(periods)).toMatchObject({
-      overlap: 2,
-      overlaps: [
+
+    it('caps overlap points at 2', () => {
+      expect(ratePeriods(periods).overlap).toBe(2);
+    });
+
+    it('lists every match', () => {
+      expect(ratePeriods(periods).overlaps).toEqual([
         { periodIndex: 0, sunEvent: 'sunrise', sunEventTime: createInstant('07:00') },
         { periodIndex: 1, sunEvent: 'sunrise', sunEventTime: createInstant('07:00') },
         { periodIndex: 3, sunEvent: 'sunset', sunEventTime: createInstant('17:00') },
-      ],
+      ]);
     });
   });
 });
