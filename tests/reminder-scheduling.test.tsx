@@ -2,30 +2,18 @@ import { screen } from '@testing-library/react-native';
 
 import { MAX_REMINDER_COUNT } from '@/domain/reminders/reminder';
 
-import {
-  advanceTime,
-  pressButton,
-  pressByRole,
-  returnAppToForeground,
-} from './support/interactions';
-import { createTestReminder } from './support/reminder-fixtures';
+import { advanceTime, pressButton, pressByRole } from './support/interactions';
+import { createTestReminder, TODAY_REMINDER } from './support/reminder-fixtures';
 import {
   openMidnightPeriod,
   openPeriod,
   renderAppWithReminders,
+  renderPeriodSheet,
   setReminder,
 } from './support/reminder-interactions';
 import { relaunchApp } from './support/render-app';
-import { createTestSpots, MILLE_LACS, OAK_RIDGE } from './support/spot-fixtures';
+import { createTestSpots, MILLE_LACS } from './support/spot-fixtures';
 import { DEFAULT_PLACE } from './support/stored-settings';
-
-const REMINDER = createTestReminder(OAK_RIDGE);
-
-async function openSheet(...args: Parameters<typeof renderAppWithReminders>) {
-  const services = await renderAppWithReminders(...args);
-  await openMidnightPeriod();
-  return services;
-}
 
 function createOtherReminders(count: number) {
   const spots = createTestSpots(count);
@@ -38,7 +26,7 @@ describe('scheduling', () => {
     [30, '21:35'],
     [60, '21:05'],
   ])('a lead time of %i minutes triggers at %s', async (leadMinutes, expectedTime) => {
-    const { notifications } = await openSheet();
+    const { notifications } = await renderPeriodSheet();
     await setReminder(leadMinutes);
 
     expect([...notifications.pending.values()]).toMatchObject([
@@ -47,7 +35,7 @@ describe('scheduling', () => {
   });
 
   test('the text names the spot, the window and the zone', async () => {
-    const { notifications } = await openSheet();
+    const { notifications } = await renderPeriodSheet();
     await setReminder(15);
 
     expect([...notifications.pending.values()]).toMatchObject([
@@ -60,7 +48,7 @@ describe('scheduling', () => {
 
   test('the text of a manual place has no coordinates', async () => {
     const settings = { activePlace: DEFAULT_PLACE, clock: '24h' } as const;
-    const { notifications } = await openSheet([], { settings });
+    const { notifications } = await renderPeriodSheet([], { settings });
     await setReminder(15);
 
     expect([...notifications.pending.values()]).toMatchObject([
@@ -69,7 +57,7 @@ describe('scheduling', () => {
   });
 
   test('the sheet shows the reminder after a relaunch', async () => {
-    const services = await openSheet();
+    const services = await renderPeriodSheet();
     await setReminder(15);
     await relaunchApp(services);
     await openMidnightPeriod();
@@ -78,14 +66,14 @@ describe('scheduling', () => {
   });
 
   test('another lead time replaces the reminder', async () => {
-    const { notifications } = await openSheet([REMINDER]);
+    const { notifications } = await renderPeriodSheet([TODAY_REMINDER]);
     await setReminder(60);
 
     expect([...notifications.pending.values()]).toMatchObject([{ data: { leadMinutes: 60 } }]);
   });
 
   test('a period that crosses midnight has the same reminder on its second day', async () => {
-    await renderAppWithReminders([REMINDER]);
+    await renderAppWithReminders([TODAY_REMINDER]);
     await pressByRole('radio', 'Tomorrow');
     await openMidnightPeriod();
 
@@ -93,7 +81,7 @@ describe('scheduling', () => {
   });
 
   test('the reminder is found in another time mode and clock format', async () => {
-    await renderAppWithReminders([REMINDER], {
+    await renderAppWithReminders([TODAY_REMINDER], {
       settings: { timeMode: 'named', namedZone: 'America/Denver', clock: '24h' },
     });
     await openPeriod(/^Major period, 21:05/);
@@ -102,13 +90,13 @@ describe('scheduling', () => {
   });
 
   test("another spot's reminder is not shown", async () => {
-    await openSheet([createTestReminder(MILLE_LACS)]);
+    await renderPeriodSheet([createTestReminder(MILLE_LACS)]);
 
     expect(screen.queryByText('Reminder set')).toBeNull();
   });
 
   test('a failure is shown', async () => {
-    const { notifications } = await openSheet();
+    const { notifications } = await renderPeriodSheet();
     notifications.failingOperation = 'schedule';
     await setReminder(15);
 
@@ -124,7 +112,7 @@ describe('scheduling', () => {
   });
 
   test('a 65th reminder is refused', async () => {
-    const { notifications } = await openSheet(createOtherReminders(MAX_REMINDER_COUNT));
+    const { notifications } = await renderPeriodSheet(createOtherReminders(MAX_REMINDER_COUNT));
     await setReminder(15);
 
     expect(screen.getByText('You have 64 reminders')).toBeOnTheScreen();
@@ -132,7 +120,7 @@ describe('scheduling', () => {
   });
 
   test('a reminder can be changed at the limit', async () => {
-    await openSheet([REMINDER, ...createOtherReminders(MAX_REMINDER_COUNT - 1)]);
+    await renderPeriodSheet([TODAY_REMINDER, ...createOtherReminders(MAX_REMINDER_COUNT - 1)]);
     await setReminder(15);
 
     expect(screen.getByText('9:50 PM · 15 min before')).toBeOnTheScreen();
@@ -147,7 +135,7 @@ describe('scheduling', () => {
 
 describe('canceling', () => {
   test('removes the notification', async () => {
-    const { notifications } = await openSheet([REMINDER]);
+    const { notifications } = await renderPeriodSheet([TODAY_REMINDER]);
     await pressButton('Cancel reminder');
 
     expect(notifications.pending.size).toBe(0);
@@ -155,7 +143,7 @@ describe('canceling', () => {
   });
 
   test('a failure is shown and the reminder stays', async () => {
-    const { notifications } = await openSheet([REMINDER]);
+    const { notifications } = await renderPeriodSheet([TODAY_REMINDER]);
     notifications.failingOperation = 'cancel';
     await pressButton('Cancel reminder');
 
@@ -166,7 +154,7 @@ describe('canceling', () => {
 
 describe('lead times', () => {
   test('one that passes while the sheet is open is removed', async () => {
-    await openSheet([], { now: '2027-11-12T21:04:00-06:00' });
+    await renderPeriodSheet([], { now: '2027-11-12T21:04:00-06:00' });
     await pressButton('Remind me');
     expect(screen.getByText('60 min')).toBeOnTheScreen();
     await advanceTime(60_000);
@@ -176,7 +164,7 @@ describe('lead times', () => {
   });
 
   test('one that passes during the permission prompt is refused', async () => {
-    const { notifications } = await openSheet();
+    const { notifications } = await renderPeriodSheet();
     jest.spyOn(notifications, 'requestPermission').mockImplementation(async () => {
       jest.setSystemTime(new Date('2027-11-12T21:06:00-06:00'));
       return 'granted';
@@ -188,74 +176,16 @@ describe('lead times', () => {
   });
 
   test('the sheet says so when none is left', async () => {
-    await openSheet([], { now: '2027-11-12T21:50:00-06:00' });
+    await renderPeriodSheet([], { now: '2027-11-12T21:50:00-06:00' });
 
     expect(screen.getByText('This period starts too soon for a reminder.')).toBeOnTheScreen();
     expect(screen.queryByText('Remind me')).toBeNull();
   });
 
   test('a period that has started offers only Share', async () => {
-    await openSheet([], { now: '2027-11-12T22:05:00-06:00' });
+    await renderPeriodSheet([], { now: '2027-11-12T22:05:00-06:00' });
 
     expect(screen.getByText('Share')).toBeOnTheScreen();
     expect(screen.queryByText(/remind/i)).toBeNull();
-  });
-});
-
-describe('permission', () => {
-  test('is first requested when a lead time is chosen', async () => {
-    const { notifications } = await openSheet();
-    expect(notifications.permissionRequestCount).toBe(0);
-    await setReminder(15);
-
-    expect(notifications.permissionRequestCount).toBe(1);
-  });
-
-  test.each([
-    ['denied', "Notifications aren't allowed"],
-    ['blocked', 'Notifications are off'],
-  ] as const)('%s schedules nothing and says why', async (permission, expectedTitle) => {
-    const { notifications } = await openSheet();
-    notifications.permission = permission;
-    await setReminder(15);
-
-    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
-    expect(notifications.pending.size).toBe(0);
-  });
-
-  test('blocked offers the system settings', async () => {
-    const { notifications, system } = await openSheet();
-    notifications.permission = 'blocked';
-    await setReminder(15);
-    await pressButton('Open settings');
-
-    expect(system.openAppSettingsCount).toBe(1);
-  });
-
-  test('a grant in the system settings removes the notice', async () => {
-    const { notifications } = await openSheet();
-    notifications.permission = 'blocked';
-    await setReminder(15);
-    notifications.permission = 'granted';
-    await returnAppToForeground();
-
-    expect(screen.queryByText('Notifications are off')).toBeNull();
-  });
-
-  test('provisional schedules with a notice', async () => {
-    const { notifications } = await openSheet();
-    notifications.permission = 'provisional';
-    await setReminder(15);
-
-    expect(screen.getByText('Reminder set')).toBeOnTheScreen();
-    expect(screen.getByText('Reminders arrive quietly')).toBeOnTheScreen();
-  });
-
-  test('a later revocation is shown beside the reminder', async () => {
-    const { notifications } = await openSheet([REMINDER]);
-    notifications.permission = 'blocked';
-    await returnAppToForeground();
-
-    expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
   });
 });

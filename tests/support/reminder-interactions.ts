@@ -7,8 +7,10 @@ import type { Reminder } from '@/domain/reminders/reminder';
 import { createNotificationRequest } from '@/services/reminder-scheduling';
 
 import { performAction, pressButton, pressByRole } from './interactions';
+import { REMINDERS } from './reminder-fixtures';
 import { renderApp, type RenderAppOptions } from './render-app';
 import { createSpotEntries, MILLE_LACS, OAK_RIDGE } from './spot-fixtures';
+import { openSpotsTab, selectSpotAction } from './spot-interactions';
 
 /** Launches on Today at Oak Ridge, with Mille Lacs also saved and `reminders` pending. */
 export function renderAppWithReminders(
@@ -45,4 +47,19 @@ export async function setReminder(leadMinutes: number) {
 export async function openReminderList() {
   await pressByRole('tab', 'Settings');
   await pressButton('Reminders');
+}
+
+/** Launches with `REMINDERS` pending and opens the form of Mille Lacs, which has two of them. */
+export async function openMilleLacsForm() {
+  const services = await renderAppWithReminders(REMINDERS);
+  await openSpotsTab();
+  await selectSpotAction('Mille Lacs', 'Edit');
+  return services;
+}
+
+/** Launches with `reminders` pending and opens the period that `openMidnightPeriod` opens. */
+export async function renderPeriodSheet(reminders: Reminder[] = [], options?: RenderAppOptions) {
+  const services = await renderAppWithReminders(reminders, options);
+  await openMidnightPeriod();
+  return services;
 }
