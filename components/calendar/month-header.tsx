@@ -9,7 +9,7 @@ import type { DateRange } from '@/domain/calendar/date-range';
 import { getMonthStart, intersectsMonth, type MonthIndex } from '@/domain/calendar/month';
 import { formatLongMonth } from '@/domain/time/format-date';
 import { formatZoneCity } from '@/domain/time/format-zone';
-import { MIN_TOUCH_TARGET, spacing } from '@/styles/tokens';
+import { MAX_HEADER_FONT_SCALE, MIN_TOUCH_TARGET, spacing } from '@/styles/tokens';
 
 import { MonthJumpSheet } from './month-jump-sheet';
 
@@ -46,7 +46,12 @@ export function MonthHeader({
         style={styles.titleButton}
       >
         <View style={styles.titleRow}>
-          <Text variant="title" align="center" style={styles.title}>
+          <Text
+            variant="title"
+            align="center"
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            style={styles.title}
+          >
             {title}
           </Text>
           <Icon name="chevron-down" size={16} color="text" />

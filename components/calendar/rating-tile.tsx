@@ -29,7 +29,7 @@ export function RatingTile({ rating, dayOfMonth }: RatingTileProps): ReactElemen
         styles.tile,
         mark !== undefined && styles.markedTile,
         rating === null
-          ? { color: colors.outline }
+          ? { color: colors.textMuted }
           : { color: onRatingBackground[rating], backgroundColor: ratingBackground[rating] },
       ]}
     >

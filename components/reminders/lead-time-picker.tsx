@@ -65,8 +65,13 @@ export function LeadTimePicker({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   picker: { gap: spacing.xs },
-  header: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
-  title: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    marginRight: -spacing.sm,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   disabled: { opacity: 0.4 },
   option: {

@@ -8,8 +8,9 @@ import { getTriggerMs, type Reminder } from '@/domain/reminders/reminder';
 import { formatTime } from '@/domain/time/format-time';
 import type { TimeDisplay } from '@/domain/time/types';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { createThemedStyles } from '@/hooks/use-theme';
-import { radii, spacing } from '@/styles/tokens';
+import { MIN_TOUCH_TARGET, radii, spacing } from '@/styles/tokens';
 
 interface ReminderStatusProps {
   reminder: Reminder;
@@ -19,12 +20,13 @@ interface ReminderStatusProps {
 
 export function ReminderStatus({ reminder, display, onCancel }: ReminderStatusProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const time = formatTime(getTriggerMs(reminder), display);
   const detail = `${time} · ${reminder.leadMinutes}\u00A0min\u00A0before`;
   useAnnouncement(`Reminder set, ${detail}`);
   return (
-    <View style={styles.card}>
-      <Icon name="notifications" />
+    <View style={[styles.card, hasLargeText && styles.stackedCard]}>
+      {!hasLargeText && <Icon name="notifications" />}
       <View accessible style={styles.text}>
         <Text variant="bodyStrong" color="primary">
           Reminder set
@@ -51,11 +53,17 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.tile,
     backgroundColor: colors.primaryContainer,
   },
-  text: { flex: 1, paddingVertical: spacing.md },
+  stackedCard: {
+    flexDirection: 'column',
+    alignItems: 'stretch',
+    gap: 0,
+    paddingBottom: spacing.sm,
+  },
+  text: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.md },
   cancelButton: {
+    minHeight: MIN_TOUCH_TARGET,
     alignSelf: 'stretch',
     justifyContent: 'center',
-    paddingLeft: spacing.xs,
     paddingRight: spacing.md,
   },
 }));

@@ -51,6 +51,12 @@ test('focus moves to the title of a sheet that opens', async ({ page, openApp })
   await expect(page.getByRole('heading', { name: 'Choose a place' })).toBeFocused();
 });
 
+test('focus moves to the title of the map picker', async ({ page, openApp }) => {
+  await openMainView(page, openApp, MAIN_VIEWS['map-picker']);
+
+  await expect(page.getByRole('heading', { name: 'Drop a pin' })).toBeFocused();
+});
+
 test('focus returns to the control that opened a sheet', async ({ page, openApp }) => {
   await openApp({ settings: { activePlace: DEFAULT_PLACE } });
   await page.getByRole('button', { name: /^Change place/ }).click();

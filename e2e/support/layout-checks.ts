@@ -20,14 +20,16 @@ export function findSmallTargets(page: Page) {
   );
 }
 
-/** Returns each exposed word that wraps between two of its letters or digits. */
+/** Returns each exposed word that wraps between two of its letters or digits, except URLs. */
 export function findBrokenWords(page: Page) {
   return page.evaluate(() => {
     const brokenWords = new Set<string>();
     const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
     for (let node = walker.nextNode(); node; node = walker.nextNode()) {
       if (node.parentElement?.closest('[aria-hidden=true]:has([role])')) continue;
-      for (const match of (node.textContent ?? '').matchAll(/[\p{L}\d:.]+/gu)) {
+      for (const match of (node.textContent ?? '').matchAll(/\S+\/\S+|[\p{L}\d:.]+/gu)) {
+        const isUrl = match[0].includes('/');
+        if (isUrl) continue;
         const range = new Range();
         range.setStart(node, match.index);
         range.setEnd(node, match.index + match[0].length);
