@@ -12,13 +12,11 @@ export interface ModalState<Value> {
 export function useModal<Value>(): ModalState<Value> {
   const [isOpen, setIsOpen] = useState(false);
   const [value, setValue] = useState<Value>();
-  return {
-    isOpen,
-    value,
-    open(nextValue) {
-      setValue(nextValue);
-      setIsOpen(true);
-    },
-    close: () => setIsOpen(false),
-  };
+
+  function open(nextValue: Value): void {
+    setValue(nextValue);
+    setIsOpen(true);
+  }
+
+  return { isOpen, value, open, close: () => setIsOpen(false) };
 }

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
+import { ExactAlarmNotice } from '@/components/reminders/exact-alarm-notice';
 import { PermissionNotice } from '@/components/reminders/permission-notice';
 import { ReminderRow } from '@/components/reminders/reminder-row';
 import { Button } from '@/components/ui/button';
@@ -56,6 +57,7 @@ export function RemindersScreen({ navigation }: RootScreenProps<'Reminders'>): R
             onCancel={() => cancelReminder(reminder)}
           />
         ))}
+        <ExactAlarmNotice />
       </>
     );
   }

@@ -47,6 +47,8 @@ export function DayForecastView({
   const forecast = getDayForecast({ date, lat: place.lat, lon: place.lon, zone: display.zone });
   const shareText = useShareText();
   const periodSheet = useModal<PeriodSelection>();
+  // `open` is stable while `periodSheet` is not, so opening the sheet does not re-render the card.
+  const { open: openPeriodSheet } = periodSheet;
   const [isExplanationOpen, setIsExplanationOpen] = useState(false);
 
   return (
@@ -68,7 +70,7 @@ export function DayForecastView({
         <PeriodsCard
           forecast={forecast}
           display={display}
-          onPeriodPress={(period) => periodSheet.open({ place, forecast, period })}
+          onPeriodPress={(period) => openPeriodSheet({ place, forecast, period })}
         />
         <SunMoonCard
           forecast={forecast}

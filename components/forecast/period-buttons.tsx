@@ -36,12 +36,12 @@ export function PeriodButtons({
 
   return (
     <View style={styles.row}>
-      {forecast.periods.map((period) => {
+      {forecast.periods.map((period, index) => {
         const hasOverlap = hasSunOverlap(forecast, period);
         const overlapLabel = hasOverlap ? ', near sunrise or sunset' : '';
         return (
           <Touchable
-            key={period.centerEvent + period.centerTime}
+            key={index}
             testID="period-button"
             label={formatPeriodLabel(period, display) + overlapLabel}
             onPress={() => onPeriodPress(period)}

@@ -29,6 +29,7 @@ export interface TimelineProps {
 
 const SKY_HEIGHTS = { full: 98, compact: 58 };
 
+/** Bands hold no state, and index keys let another day reuse their views. */
 export function Timeline({
   forecast,
   display,
@@ -55,26 +56,22 @@ export function Timeline({
       <View style={{ height: SKY_HEIGHTS[variant] }}>
         <View style={styles.sky}>
           <TimelineSky forecast={forecast} showsAltitude={showsAltitude} />
-          {layoutsInDrawOrder.map(({ period, band }) => (
+          {layoutsInDrawOrder.map(({ period, band }, index) => (
             <TimelineBand
-              key={getPeriodKey(period)}
+              key={index}
               kind={period.kind}
               span={band}
               emphasis={getEmphasis(period)}
             />
           ))}
           {showsAltitude &&
-            forecast.periods.map((period) => (
-              <MoonEventMarker
-                key={getPeriodKey(period)}
-                forecast={forecast}
-                time={period.centerTime}
-              />
+            forecast.periods.map((period, index) => (
+              <MoonEventMarker key={index} forecast={forecast} time={period.centerTime} />
             ))}
         </View>
-        {layouts.map(({ period, target }) => (
+        {layouts.map(({ period, target }, index) => (
           <Pressable
-            key={getPeriodKey(period)}
+            key={index}
             testID="timeline-band"
             role="button"
             aria-label={formatPeriodLabel(period, display)}
@@ -97,10 +94,6 @@ export function Timeline({
       <TimelineAxis forecast={forecast} display={display} />
     </View>
   );
-}
-
-function getPeriodKey({ centerEvent, centerTime }: Period): string {
-  return `${centerEvent}-${centerTime}`;
 }
 
 const styles = StyleSheet.create({
