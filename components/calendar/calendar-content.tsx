@@ -15,8 +15,8 @@ import { useTimeDisplay } from '@/hooks/use-time-display';
 import { spacing } from '@/styles/tokens';
 
 import { DeferredContent } from './deferred-content';
-import { MonthBestDays } from './month-best-days';
 import { MonthCalendar } from './month-calendar';
+import { MonthRankedDays } from './month-ranked-days';
 import { SeasonView } from './season-view';
 
 const VIEW_OPTIONS = [
@@ -76,7 +76,7 @@ export function CalendarContent({ onDatePress }: CalendarContentProps): ReactEle
             onDatePress={onDatePress}
           />
           <DeferredContent>
-            <MonthBestDays
+            <MonthRankedDays
               location={location}
               month={month}
               today={today}

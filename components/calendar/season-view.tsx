@@ -16,10 +16,10 @@ import { useRangeForecasts } from '@/hooks/use-range-forecasts';
 import { useSetting, useUpdateSettings } from '@/hooks/use-settings';
 import { spacing } from '@/styles/tokens';
 
+import { DateRangeSheet } from './date-range-sheet';
 import { DeferredContent } from './deferred-content';
-import { SeasonBestDays } from './season-best-days';
-import { SeasonMonths } from './season-months';
-import { SeasonRangeSheet } from './season-range-sheet';
+import { RangeMonths } from './range-months';
+import { RangeRankedDays } from './range-ranked-days';
 
 interface SeasonViewProps {
   place: ZonedCoordinates;
@@ -57,7 +57,7 @@ export function SeasonView({
           <Icon name="create-outline" size={22} />
         </Card>
       </Touchable>
-      <SeasonBestDays
+      <RangeRankedDays
         forecastsByMonth={forecastsByMonth}
         monthCount={months.length}
         range={range}
@@ -65,13 +65,13 @@ export function SeasonView({
         onChangeDatesPress={() => setIsEditorOpen(true)}
       />
       <DeferredContent>
-        <SeasonMonths
+        <RangeMonths
           range={range}
           forecastsByMonth={forecastsByMonth}
           onMonthPress={onMonthPress}
         />
       </DeferredContent>
-      <SeasonRangeSheet
+      <DateRangeSheet
         isOpen={isEditorOpen}
         place={place}
         today={today}

@@ -10,26 +10,26 @@ import type { CalendarDate } from '@/domain/time/types';
 import { useMonthForecasts } from '@/hooks/use-month-forecasts';
 import { spacing } from '@/styles/tokens';
 
-import { BestDayRow } from './best-day-row';
+import { RankedDayRow } from './ranked-day-row';
 
 const MAX_ROW_COUNT = 5;
 
-interface MonthBestDaysProps {
+interface MonthRankedDaysProps {
   location: ForecastLocation;
   month: MonthIndex;
   today: CalendarDate;
   onDatePress(date: CalendarDate): void;
 }
 
-export function MonthBestDays({
+export function MonthRankedDays({
   location,
   month,
   today,
   onDatePress,
-}: MonthBestDaysProps): ReactElement | null {
+}: MonthRankedDaysProps): ReactElement | null {
   const forecasts = useMonthForecasts(location, month);
   if (forecasts === null) return null;
-  const bestDays = rankDays(forecasts, getRankedRange(month, today)).slice(0, MAX_ROW_COUNT);
+  const rankedDays = rankDays(forecasts, getRankedRange(month, today)).slice(0, MAX_ROW_COUNT);
   const isCurrentMonth = month === getMonthIndex(today);
 
   return (
@@ -38,10 +38,10 @@ export function MonthBestDays({
         {isCurrentMonth ? 'Best days left this month' : 'Best days of the month'}
       </Text>
       <RowGroup>
-        {bestDays.map((forecast) => (
-          <BestDayRow key={forecast.date} forecast={forecast} onPress={onDatePress} />
+        {rankedDays.map((forecast) => (
+          <RankedDayRow key={forecast.date} forecast={forecast} onPress={onDatePress} />
         ))}
-        {bestDays.length === 0 && (
+        {rankedDays.length === 0 && (
           <Text color="textMuted" style={styles.emptyText}>
             Nothing rates Good or better. Try next month.
           </Text>

@@ -10,18 +10,18 @@ import { GridCard } from './grid-card';
 import { RatingLegend } from './rating-legend';
 import { SmallMonth } from './small-month';
 
-interface SeasonMonthsProps {
+interface RangeMonthsProps {
   range: DateRange;
   /** One array for each leading month of `range` that is computed. */
   forecastsByMonth: DayForecast[][];
   onMonthPress(month: MonthIndex): void;
 }
 
-export function SeasonMonths({
+export function RangeMonths({
   range,
   forecastsByMonth,
   onMonthPress,
-}: SeasonMonthsProps): ReactElement {
+}: RangeMonthsProps): ReactElement {
   return (
     <GridCard parentPadding={spacing.lg} style={styles.card}>
       <RatingLegend />

@@ -9,12 +9,15 @@ import { radii, spacing } from '@/styles/tokens';
 /** The height of the first rows of the ranking, so that the months below stay in position. */
 const CARD_HEIGHT = 329;
 
-interface SeasonProgressProps {
+interface RankingProgressProps {
   completedCount: number;
   monthCount: number;
 }
 
-export function SeasonProgress({ completedCount, monthCount }: SeasonProgressProps): ReactElement {
+export function RankingProgress({
+  completedCount,
+  monthCount,
+}: RankingProgressProps): ReactElement {
   const styles = useStyles();
   return (
     <Card

@@ -13,8 +13,8 @@ import type { DayForecast } from '@/domain/forecast/types';
 import type { CalendarDate } from '@/domain/time/types';
 import { spacing } from '@/styles/tokens';
 
-import { BestDayRow } from './best-day-row';
-import { SeasonProgress } from './season-progress';
+import { RankedDayRow } from './ranked-day-row';
+import { RankingProgress } from './ranking-progress';
 
 /** Short enough that the small months start on the first screen. */
 const INITIAL_ROW_COUNT = 5;
@@ -25,7 +25,7 @@ const FILTER_OPTIONS = [
   { value: 'weekends', label: 'Weekends' },
 ] as const;
 
-interface SeasonBestDaysProps {
+interface RangeRankedDaysProps {
   /** One array for each of the `monthCount` months of `range` that is computed. */
   forecastsByMonth: DayForecast[][];
   monthCount: number;
@@ -34,18 +34,18 @@ interface SeasonBestDaysProps {
   onChangeDatesPress(): void;
 }
 
-export function SeasonBestDays({
+export function RangeRankedDays({
   forecastsByMonth,
   monthCount,
   range,
   onDatePress,
   onChangeDatesPress,
-}: SeasonBestDaysProps): ReactElement {
+}: RangeRankedDaysProps): ReactElement {
   const [filter, setFilter] = useState<DayFilter>('all');
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   // The ranking waits for every month, so that rows never move under a finger.
   const isComplete = forecastsByMonth.length === monthCount;
-  const bestDays = isComplete ? rankDays(forecastsByMonth.flat(), range, filter) : null;
+  const rankedDays = isComplete ? rankDays(forecastsByMonth.flat(), range, filter) : null;
 
   return (
     <>
@@ -60,10 +60,10 @@ export function SeasonBestDays({
           onChange={setFilter}
         />
       </View>
-      {bestDays === null && (
-        <SeasonProgress completedCount={forecastsByMonth.length} monthCount={monthCount} />
+      {rankedDays === null && (
+        <RankingProgress completedCount={forecastsByMonth.length} monthCount={monthCount} />
       )}
-      {bestDays?.length === 0 && (
+      {rankedDays?.length === 0 && (
         <Card>
           <EmptyState
             icon="calendar-outline"
@@ -79,12 +79,12 @@ export function SeasonBestDays({
           </EmptyState>
         </Card>
       )}
-      {bestDays !== null && bestDays.length > 0 && (
+      {rankedDays !== null && rankedDays.length > 0 && (
         <RowGroup>
-          {bestDays.slice(0, rowCount).map((forecast) => (
-            <BestDayRow key={forecast.date} forecast={forecast} onPress={onDatePress} />
+          {rankedDays.slice(0, rowCount).map((forecast) => (
+            <RankedDayRow key={forecast.date} forecast={forecast} onPress={onDatePress} />
           ))}
-          {bestDays.length > rowCount && (
+          {rankedDays.length > rowCount && (
             <Button
               label="Show more days"
               variant="text"

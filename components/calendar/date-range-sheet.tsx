@@ -29,7 +29,7 @@ const PRESET_OPTIONS = PRESET_MONTH_COUNTS.map((monthCount) => ({
   label: monthCount === MONTHS_PER_YEAR ? '1 year' : `${monthCount} months`,
 }));
 
-interface SeasonRangeSheetProps {
+interface DateRangeSheetProps {
   isOpen: boolean;
   place: ZonedCoordinates;
   today: CalendarDate;
@@ -39,14 +39,14 @@ interface SeasonRangeSheetProps {
   onClose(): void;
 }
 
-export function SeasonRangeSheet({
+export function DateRangeSheet({
   isOpen,
   place,
   today,
   range,
   onChange,
   onClose,
-}: SeasonRangeSheetProps): ReactElement {
+}: DateRangeSheetProps): ReactElement {
   const picker = useModal<keyof DateRange>();
   const editedLimit = picker.value ?? 'start';
   const isEditingStart = editedLimit === 'start';

@@ -13,12 +13,12 @@ import type { CalendarDate } from '@/domain/time/types';
 import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { useSetting } from '@/hooks/use-settings';
 
-interface BestDayRowProps {
+interface RankedDayRowProps {
   forecast: DayForecast;
   onPress(date: CalendarDate): void;
 }
 
-export function BestDayRow({ forecast, onPress }: BestDayRowProps): ReactElement {
+export function RankedDayRow({ forecast, onPress }: RankedDayRowProps): ReactElement {
   const clock = useSetting('clock');
   const isNarrow = useIsNarrowWindow();
   const { date, zone, rating } = forecast;
