@@ -23,7 +23,7 @@ import {
 import { MoonGlow } from './moon-glow';
 import { MoonSurface } from './moon-surface';
 
-export interface LakeIllustrationProps {
+interface LakeIllustrationProps {
   /** Without a size here, the illustration fills its parent. */
   style?: StyleProp<ViewStyle>;
 }

@@ -14,7 +14,7 @@ import {
 import { MoonGlow } from './moon-glow';
 import { MoonSurface } from './moon-surface';
 
-export interface MoonProps {
+interface MoonProps {
   /** Degrees: 0 new, 90 first quarter, 180 full, 270 last quarter. */
   phaseAngle: number;
   /** The diameter in dp. The glow extends past it without affecting layout. */

@@ -6,7 +6,7 @@ export interface Pine {
   height: number;
 }
 
-export interface PineRow {
+interface PineRow {
   startX: number;
   endX: number;
   baseY: number;

@@ -6,7 +6,7 @@ import { artworkColors } from '@/styles/artwork-colors';
 
 import { createPineRowPath } from './pine-geometry';
 
-export interface TreelineProps {
+interface TreelineProps {
   style?: StyleProp<ViewStyle>;
 }
 

@@ -1,10 +1,11 @@
+import { clamp } from '@/domain/clamp';
 import type { DayForecast } from '@/domain/forecast/types';
 import { formatTime } from '@/domain/time/format-time';
 import type { Instant } from '@/domain/time/instant';
 import type { TimeDisplay } from '@/domain/time/types';
 import { resolveWallClockTime } from '@/domain/time/zone';
 
-import { clampValue, getDayPosition } from './day-position';
+import { getDayPosition } from './day-position';
 
 export interface AxisTick {
   position: number;
@@ -24,7 +25,7 @@ export function computeAxisTicks(
   scaledWindowWidth: number,
 ): AxisTick[] {
   const createTick = (instant: Instant): AxisTick => ({
-    position: clampValue(getDayPosition(instant, day), 0, 1),
+    position: clamp(getDayPosition(instant, day), 0, 1),
     label: formatTickLabel(instant, display),
   });
   const createHourTick = (hour: number): AxisTick =>

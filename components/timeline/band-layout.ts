@@ -1,8 +1,9 @@
+import { clamp } from '@/domain/clamp';
 import type { Period } from '@/domain/forecast/types';
 import type { Interval } from '@/domain/time/types';
 import { MIN_TOUCH_TARGET } from '@/styles/tokens';
 
-import { clampValue, getClippedSpan, getSpanCenter, type Span } from './day-position';
+import { getClippedSpan, getSpanCenter, type Span } from './day-position';
 
 export interface BandLayout {
   period: Period;
@@ -23,7 +24,7 @@ export function computeBandLayouts(periods: Period[], day: Interval): BandLayout
   const layouts = periods
     .map((period) => {
       const band = getClippedSpan(period, day);
-      const start = clampValue(getSpanCenter(band) - TARGET_WIDTH / 2, 0, 1 - TARGET_WIDTH);
+      const start = clamp(getSpanCenter(band) - TARGET_WIDTH / 2, 0, 1 - TARGET_WIDTH);
       return { period, band, target: { start, end: start + TARGET_WIDTH } };
     })
     .sort((first, second) => getSpanCenter(first.band) - getSpanCenter(second.band));
@@ -45,5 +46,5 @@ export function computeBandLayouts(periods: Period[], day: Interval): BandLayout
 /** The point in the overlap of two targets that is closest to the midpoint of their bands. */
 function findBoundary(left: BandLayout, right: BandLayout): number {
   const midpoint = (getSpanCenter(left.band) + getSpanCenter(right.band)) / 2;
-  return clampValue(midpoint, right.target.start, left.target.end);
+  return clamp(midpoint, right.target.start, left.target.end);
 }

@@ -1,5 +1,6 @@
 import type { DimensionValue } from 'react-native';
 
+import { clamp } from '@/domain/clamp';
 import { toEpochMs, type Instant } from '@/domain/time/instant';
 import type { Interval } from '@/domain/time/types';
 
@@ -20,8 +21,8 @@ export function getDayPosition(instant: Instant, day: Interval): number {
 /** The part of `interval` that lies inside `day`. */
 export function getClippedSpan(interval: Interval, day: Interval): Span {
   return {
-    start: clampValue(getDayPosition(interval.start, day), 0, 1),
-    end: clampValue(getDayPosition(interval.end, day), 0, 1),
+    start: clamp(getDayPosition(interval.start, day), 0, 1),
+    end: clamp(getDayPosition(interval.end, day), 0, 1),
   };
 }
 
@@ -31,10 +32,6 @@ export function getSpanCenter({ start, end }: Span): number {
 
 export function isInsideDay(position: number): boolean {
   return position >= 0 && position < 1;
-}
-
-export function clampValue(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
 }
 
 export function formatPercentage(fraction: number): DimensionValue {

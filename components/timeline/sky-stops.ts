@@ -4,7 +4,7 @@ import { getClippedSpan, getSpanCenter, type Span } from './day-position';
 
 export type LightLevel = 'night' | 'twilight' | 'daylight';
 
-export interface SkyStop {
+interface SkyStop {
   offset: number;
   level: LightLevel;
 }

@@ -1,9 +1,10 @@
 // The functions marked as worklets run on the UI thread during a gesture. A worklet captures the
 // functions that it calls when it is defined, so each one follows its callees.
+import { clamp } from '@/domain/clamp';
 import { roundCoordinate } from '@/domain/coordinates/axis';
 import type { Coordinates } from '@/domain/location/place';
 
-import { clamp, projectCoordinates, unprojectPoint, type Point } from './projection';
+import { projectCoordinates, unprojectPoint, type Point } from './projection';
 import { MAX_VIEW_ZOOM } from './tile';
 
 export interface Size {

@@ -1,3 +1,4 @@
+import { clamp } from '@/domain/clamp';
 import type { Coordinates } from '@/domain/location/place';
 
 export interface Point {
@@ -9,11 +10,6 @@ export interface Point {
 export const MAX_LATITUDE = 85.0511287798066;
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
-
-export function clamp(value: number, minimum: number, maximum: number): number {
-  'worklet';
-  return Math.min(Math.max(value, minimum), maximum);
-}
 
 /**
  * Returns the Web Mercator world point: (0, 0) is the northwest corner and (1, 1) the southeast.
