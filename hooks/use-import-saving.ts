@@ -1,10 +1,12 @@
 import { useRef, useState } from 'react';
 
 import { createImportedSpot, type ImportCandidate } from '@/domain/gpx/import-plan';
+import { createSpotPlace } from '@/domain/location/resolve-place';
 import type { SpotKind } from '@/domain/spots/spot';
 import { yieldToEventLoop } from '@/services/run-in-batches';
 
 import { useProGate } from './use-pro-gate';
+import { useUpdateSettings } from './use-settings';
 import { useStores } from './use-stores';
 
 interface ImportSaving {
@@ -14,7 +16,8 @@ interface ImportSaving {
 
 /** Saves one import in one write, once, subject to the free limit. */
 export function useImportSaving(onSaved: (addedCount: number) => void): ImportSaving {
-  const { spots } = useStores();
+  const { settings, spots } = useStores();
+  const updateSettings = useUpdateSettings();
   const runGated = useProGate();
   const [status, setStatus] = useState<ImportSaving['status']>('idle');
   // A second tap can arrive before the render that disables the button.
@@ -39,6 +42,11 @@ export function useImportSaving(onSaved: (addedCount: number) => void): ImportSa
       return;
     }
     onSaved(newSpots.length);
+    // An import from the welcome screen supplies the first place.
+    const [firstSpot] = newSpots;
+    if (firstSpot && settings.getState().value.activePlace === null) {
+      updateSettings({ activePlace: createSpotPlace(firstSpot) });
+    }
   }
 
   return {

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { DeleteSpotDialog } from '@/components/spots/delete-spot-dialog';
 import { SpotForm } from '@/components/spots/spot-form';
+import { SpotLimitNotice } from '@/components/spots/spot-limit-notice';
 import { Button } from '@/components/ui/button';
 import { DiscardDialog } from '@/components/ui/discard-dialog';
 import { Screen } from '@/components/ui/screen';
@@ -42,6 +43,7 @@ export function SpotFormScreen({ navigation, route }: RootScreenProps<'SpotForm'
     <Screen title={existingSpot ? 'Edit spot' : 'New spot'} onBack={navigation.goBack}>
       <SpotForm
         initialValue={existingSpot ?? coordinates}
+        header={!existingSpot && !isSaving && <SpotLimitNotice />}
         isSaving={isSaving}
         failure={failure}
         onDirtyChange={setIsDirty}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { LakeIllustration } from '@/components/artwork/lake-illustration';
+import { ReturningUserActions } from '@/components/paywall/returning-user-actions';
 import { FixFailureNotice } from '@/components/places/fix-failure-notice';
 import { AccentStripe } from '@/components/ui/accent-stripe';
 import { Button } from '@/components/ui/button';
@@ -12,7 +13,7 @@ import { usePlaceActions } from '@/hooks/use-place-actions';
 import { spacing } from '@/styles/tokens';
 
 export function WelcomeScreen(): ReactElement {
-  const paddingBottom = useBottomInset() + spacing.xxl;
+  const paddingBottom = useBottomInset();
   const { locationStatus, requestLocation, selectPlace, openCoordinateEntry } = usePlaceActions();
   const isLocating = locationStatus === 'locating';
   return (
@@ -50,6 +51,7 @@ export function WelcomeScreen(): ReactElement {
         <Text variant="footnote" color="textMuted" align="center">
           Your location stays on this phone.
         </Text>
+        <ReturningUserActions />
       </ScrollView>
     </View>
   );

@@ -15,7 +15,7 @@ export function SubscriptionTerms(): ReactElement {
   return (
     <View style={styles.container}>
       <Text variant="caption" color="textMuted" align="center">
-        {`Renews automatically until you cancel in your store account. Today, tomorrow and ${FREE_SPOT_LIMIT} spots stay free. Restore finds lifetime Pro.`}
+        {`Renews automatically until you cancel in your store account. Today, tomorrow and ${FREE_SPOT_LIMIT} spots stay free. Bought lifetime Pro? Tap Restore.`}
       </Text>
       <View style={styles.links}>
         {LINKED_SCREENS.map((name) => (

@@ -36,6 +36,8 @@ interface SpotFormProps {
   failure: SpotSaveFailure | null;
   onSubmit(details: SpotDetails): void;
   onDirtyChange(isDirty: boolean): void;
+  /** Content above the fields. */
+  header?: ReactNode;
   /** Content below the fields. */
   children?: ReactNode;
 }
@@ -46,6 +48,7 @@ export function SpotForm({
   failure,
   onSubmit,
   onDirtyChange,
+  header,
   children,
 }: SpotFormProps): ReactElement {
   const { timeZone: deviceZone } = useRegionalSettings();
@@ -85,6 +88,7 @@ export function SpotForm({
           </>
         }
       >
+        {header}
         <SpotNameField shouldFocus={initialValue !== null && !initialValue.name} />
         <SpotKindField />
         <MapField onPinSelect={setPin} />

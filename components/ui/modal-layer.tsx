@@ -69,7 +69,7 @@ function ModalContent({ isOpen, label, onClose, renderContent }: ModalLayerProps
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
 
   useEffect(() => {
-    Keyboard.dismiss();
+    if (isOpen) Keyboard.dismiss();
     progress.set(withTiming(isOpen ? 1 : 0, TRANSITION));
   }, [isOpen, progress]);
 

@@ -1,21 +1,23 @@
 import { useEffect, type ReactElement } from 'react';
 import { Portal } from 'react-native-paper';
-import Animated, { SlideInUp } from 'react-native-reanimated';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useStores } from '@/hooks/use-stores';
 import { createThemedStyles } from '@/hooks/use-theme';
-import { durationsMs, MIN_TOUCH_TARGET, shadows, spacing } from '@/styles/tokens';
+import { durationsMs, MIN_TOUCH_TARGET, radii, shadows, spacing } from '@/styles/tokens';
 
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
 const DURATION_MS_BY_TONE = { info: 4000, error: 7000 };
+/** Keeps the toast above the tab bar and above the Save button of a form. */
+const BOTTOM_CLEARANCE = 80;
 
-/** Shows the message last passed to `useShowToast` as a banner. Render it once, at the root. */
+/** Shows the message last passed to `useShowToast`. Render it once, at the root. */
 export function Toast(): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -36,23 +38,18 @@ export function Toast(): ReactElement | null {
     // A new key mounts the portal above any sheet that opened since the previous message.
     <Portal key={toast.text}>
       <Animated.View
-        entering={SlideInUp.duration(durationsMs.normal)}
-        style={[
-          styles.banner,
-          styles[toast.tone],
-          { paddingTop: Math.max(insets.top, spacing.sm) },
-        ]}
+        entering={FadeInDown.duration(durationsMs.normal)}
+        style={[styles.frame, { bottom: insets.bottom + BOTTOM_CLEARANCE }]}
       >
         <Touchable
           label={`${toast.text}, dismiss`}
           onPress={() => overlay.getState().setToast(null)}
-          style={styles.content}
+          style={[styles.toast, styles[toast.tone]]}
         >
           <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} size={22} color="onToast" />
           <Text variant="bodyStrong" color="onToast" style={styles.text}>
             {toast.text}
           </Text>
-          <Icon name="close" size={22} color="onToast" />
         </Touchable>
       </Animated.View>
     </Portal>
@@ -60,17 +57,24 @@ export function Toast(): ReactElement | null {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  banner: { boxShadow: shadows.floating },
+  frame: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
   info: { backgroundColor: colors.infoToast },
   error: { backgroundColor: colors.errorToast },
-  content: {
-    // Covers the whole header of a screen, so that no control shows in part.
-    minHeight: MIN_TOUCH_TARGET + spacing.md,
+  toast: {
+    minHeight: MIN_TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.sm,
+    paddingVertical: spacing.md,
+    borderRadius: radii.sheet,
+    boxShadow: shadows.floating,
   },
-  text: { flex: 1 },
+  text: { flexShrink: 1 },
 }));
