@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/card';
+import { ProgressTrack } from '@/components/ui/progress-track';
 import { Text } from '@/components/ui/text';
-import { createThemedStyles } from '@/hooks/use-theme';
-import { radii, spacing } from '@/styles/tokens';
+import { spacing } from '@/styles/tokens';
 
 /** The height of the first rows of the ranking, so that the months below stay in position. */
 const CARD_HEIGHT = 329;
@@ -18,7 +18,6 @@ export function RankingProgress({
   completedCount,
   monthCount,
 }: RankingProgressProps): ReactElement {
-  const styles = useStyles();
   return (
     <Card
       accessible
@@ -32,21 +31,12 @@ export function RankingProgress({
       <Text color="textMuted" align="center" isTabular>
         {`Rating month ${completedCount + 1} of ${monthCount}`}
       </Text>
-      <View style={styles.track}>
-        <View style={[styles.fill, { width: `${(100 * completedCount) / monthCount}%` }]} />
-      </View>
+      <ProgressTrack percent={(100 * completedCount) / monthCount} style={styles.track} />
     </Card>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   card: { minHeight: CARD_HEIGHT, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
-  track: {
-    width: '60%',
-    height: 6,
-    overflow: 'hidden',
-    borderRadius: radii.full,
-    backgroundColor: colors.segmentedTrack,
-  },
-  fill: { height: '100%', borderRadius: radii.full, backgroundColor: colors.primary },
-}));
+  track: { width: '60%' },
+});

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatIllumination } from '@/components/forecast/light-text';
 import { RowGroup } from '@/components/ui/row-group';
 import { Text } from '@/components/ui/text';
 import type { DayForecast } from '@/domain/forecast/types';
@@ -36,7 +37,7 @@ const ROWS: RowDefinition[] = [
     formatValue: ({ events }, display) => formatTimes(events.moonrises, display),
   },
   { label: 'Moonset', formatValue: ({ events }, display) => formatTimes(events.moonsets, display) },
-  { label: 'Moon', formatValue: ({ illumination }) => `${Math.round(illumination * 100)}% lit` },
+  { label: 'Moon', formatValue: formatIllumination },
 ];
 
 interface ComparisonTableProps {

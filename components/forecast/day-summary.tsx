@@ -12,6 +12,7 @@ import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { MIN_TOUCH_TARGET, spacing } from '@/styles/tokens';
 
 import { ForecastMoon } from './forecast-moon';
+import { formatIllumination } from './light-text';
 import { RatingStars } from './rating-stars';
 import { RATING_LABELS } from './rating-text';
 
@@ -70,7 +71,7 @@ export function DaySummary({
             {forecast.phaseName}
           </Text>
           <Text variant="captionStrong" color="onHeaderMuted" align={moonTextAlign}>
-            {`${Math.round(forecast.illumination * 100)}% lit`}
+            {formatIllumination(forecast)}
           </Text>
         </View>
       </View>

@@ -26,3 +26,8 @@ export function formatPeriodLight(forecast: DayForecast, period: Period): string
   );
   return isTwilight ? 'In twilight' : 'After dark';
 }
+
+/** Returns text such as "97% lit". */
+export function formatIllumination({ illumination }: DayForecast): string {
+  return `${Math.round(illumination * 100)}% lit`;
+}

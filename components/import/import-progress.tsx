@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { ProgressTrack } from '@/components/ui/progress-track';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Text } from '@/components/ui/text';
-import { createThemedStyles } from '@/hooks/use-theme';
-import { radii, spacing } from '@/styles/tokens';
+import { spacing } from '@/styles/tokens';
 
 const TITLES = { parsing: 'Reading waypoints', planning: 'Looking up time zones' };
 
@@ -24,7 +24,6 @@ export function ImportProgress({
   progress,
   onCancel,
 }: ImportProgressProps): ReactElement {
-  const styles = useStyles();
   const percent = Math.round(progress * 100);
   return (
     <ScrollContent>
@@ -38,9 +37,7 @@ export function ImportProgress({
           aria-valuenow={percent}
           style={styles.progress}
         >
-          <View style={styles.track}>
-            <View style={[styles.fill, { width: `${percent}%` }]} />
-          </View>
+          <ProgressTrack percent={percent} />
           <Text variant="footnote" color="textMuted" align="center" isTabular>{`${percent}%`}</Text>
         </View>
         <Button label="Cancel" variant="text" onPress={onCancel} />
@@ -49,13 +46,6 @@ export function ImportProgress({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   progress: { width: '75%', gap: spacing.sm },
-  track: {
-    height: 6,
-    overflow: 'hidden',
-    borderRadius: radii.full,
-    backgroundColor: colors.segmentedTrack,
-  },
-  fill: { height: '100%', borderRadius: radii.full, backgroundColor: colors.primary },
-}));
+});
