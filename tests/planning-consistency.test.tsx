@@ -26,7 +26,7 @@ function getLabel(pattern: RegExp): string {
 /** Mounts Season and Compare, then selects `option` in Settings and returns to Season. */
 async function selectDisplayOption(option: string) {
   await openCalendar({
-    settings: { seasonRange: { start: DATE, end: DATE } },
+    settings: { dateRange: { start: DATE, end: DATE } },
     services: { system: new FakeSystem({ timeZone: DEVICE_ZONE, clock: '12h' }) },
   });
   await openSeason();

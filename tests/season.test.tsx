@@ -86,14 +86,14 @@ test('shows twelve months with the longest preset', async () => {
 });
 
 test('shows progress while it fills in', async () => {
-  await openCalendar({ settings: { seasonRange: YEAR_RANGE } });
+  await openCalendar({ settings: { dateRange: YEAR_RANGE } });
   await pressByRole('radio', 'Season');
   expect(screen.getByText(/^Rating month \d+ of 12$/)).toBeOnTheScreen();
 });
 
 test('stops computing when the user leaves', async () => {
   const activePlace = { ...DEFAULT_PLACE, lat: 42 };
-  await openCalendar({ settings: { activePlace, seasonRange: YEAR_RANGE } });
+  await openCalendar({ settings: { activePlace, dateRange: YEAR_RANGE } });
   await pressByRole('radio', 'Season');
   await pressByRole('tab', 'Settings');
   for (let monthCount = 0; monthCount < 12; monthCount += 1) await advanceTime(1000);
@@ -103,7 +103,7 @@ test('stops computing when the user leaves', async () => {
 });
 
 test('says when the range has no good day', async () => {
-  await openCalendar({ settings: { seasonRange: { start: '2027-11-17', end: '2027-11-19' } } });
+  await openCalendar({ settings: { dateRange: { start: '2027-11-17', end: '2027-11-19' } } });
   await openSeason();
   expect(screen.getByText('No good days')).toBeOnTheScreen();
 });

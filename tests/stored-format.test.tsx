@@ -11,7 +11,7 @@ const VERSION_1_RECORDS = {
   settings: `{"version":1,"data":{"timeMode":"named","namedZone":"America/Denver","clock":"24h",
     "appearance":"dark","activePlace":{"type":"spot","spotId":"a1","lat":45,"lon":-93,
     "timeZone":"America/Chicago"},"lastFix":{"lat":46,"lon":-94,"timeZone":"America/Chicago"},
-    "lastFixAt":"2027-11-01T12:00:00.000Z","seasonRange":{"start":"2027-12-01","end":"2027-12-31"}}}`,
+    "lastFixAt":"2027-11-01T12:00:00.000Z","dateRange":{"start":"2027-12-01","end":"2027-12-31"}}}`,
   entitlement: `{"version":1,"data":{"isPro":true,"source":"subscription","productId":"pro_annual",
     "expiresAt":"2028-03-03T12:00:00.000Z","checkedAt":"2027-11-01T12:00:00.000Z","hasSubscribed":true}}`,
   'spot:a1': `{"version":1,"data":{"id":"a1","name":"Oak Ridge stand","kind":"hunting","lat":45,

@@ -36,7 +36,7 @@ export function SeasonView({
   onDatePress,
 }: SeasonViewProps): ReactElement {
   const location = useForecastLocation(place);
-  const storedRange = useSetting('seasonRange');
+  const storedRange = useSetting('dateRange');
   const updateSettings = useUpdateSettings();
   const [isEditorOpen, setIsEditorOpen] = useState(false);
   const range = resolveDateRange(storedRange, today);
@@ -76,7 +76,7 @@ export function SeasonView({
         place={place}
         today={today}
         range={range}
-        onChange={(seasonRange) => updateSettings({ seasonRange })}
+        onChange={(dateRange) => updateSettings({ dateRange })}
         onClose={() => setIsEditorOpen(false)}
       />
     </>

@@ -6,7 +6,7 @@ import { Notice } from '@/components/ui/notice';
 import type { LocationRefusal } from '@/domain/location/location-failure';
 import type { Place } from '@/domain/location/place';
 import { useCurrentLocation } from '@/hooks/use-current-location';
-import { useServices } from '@/hooks/use-services';
+import { useOpenAppSettings } from '@/hooks/use-open-app-settings';
 import { spacing } from '@/styles/tokens';
 
 import { FixFailureNotice } from './fix-failure-notice';
@@ -27,11 +27,11 @@ export function LocationRefusalNotice({
   refusal: initialRefusal,
   onLocated,
 }: LocationRefusalNoticeProps): ReactElement {
-  const { system } = useServices();
+  const openAppSettings = useOpenAppSettings();
   const [retryRefusal, setRetryRefusal] = useState<LocationRefusal>();
   const { status, requestLocation } = useCurrentLocation({ onLocated, onRefused: setRetryRefusal });
   const refusal = retryRefusal ?? initialRefusal;
-  const settingsAction = { label: 'Open settings', onPress: () => system.openAppSettings() };
+  const settingsAction = { label: 'Open settings', onPress: openAppSettings };
   return (
     <View style={styles.container}>
       {status === 'unavailable' ? (

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/ui/notice';
-import { useServices } from '@/hooks/use-services';
-import { useShowToast } from '@/hooks/use-toast';
+import { useOpenAppSettings } from '@/hooks/use-open-app-settings';
 import type { NotificationPermission } from '@/services/notification-service';
 
 const NOTICES = {
@@ -28,21 +27,14 @@ export function PermissionNotice({
 }: {
   permission: NotificationPermission | null;
 }): ReactElement | null {
-  const { system } = useServices();
-  const showToast = useShowToast();
+  const openAppSettings = useOpenAppSettings();
   if (permission === null || permission === 'granted') return null;
-
-  function openSettings(): void {
-    system
-      .openAppSettings()
-      .catch(() => showToast("Couldn't open your phone's settings.", 'error'));
-  }
 
   return (
     <Notice
       {...NOTICES[permission]}
       icon="notifications-off"
-      action={{ label: 'Open settings', onPress: openSettings }}
+      action={{ label: 'Open settings', onPress: openAppSettings }}
     />
   );
 }

@@ -13,7 +13,7 @@ export const settingsSchema = z.object({
   lastFix: zonedCoordinatesSchema.nullable(),
   lastFixAt: z.iso.datetime().nullable(),
   /** Null until the user has chosen the dates of the Season view. */
-  seasonRange: z.object({ start: z.iso.date(), end: z.iso.date() }).nullable(),
+  dateRange: z.object({ start: z.iso.date(), end: z.iso.date() }).nullable(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -27,6 +27,6 @@ export function createDefaultSettings(deviceClock: ClockFormat): Settings {
     activePlace: null,
     lastFix: null,
     lastFixAt: null,
-    seasonRange: null,
+    dateRange: null,
   };
 }

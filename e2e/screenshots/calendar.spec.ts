@@ -77,13 +77,13 @@ captureState('season', async ({ page, openApp }) => {
 });
 
 captureState('season-twelve-months', async ({ page, openApp }) => {
-  await openApp(createProOptions({ seasonRange: YEAR_RANGE }));
+  await openApp(createProOptions({ dateRange: YEAR_RANGE }));
   await openSeason(page);
   await page.getByRole('button', { name: 'Open June 2028' }).scrollIntoViewIfNeeded();
 });
 
 captureState('season-filling-in', async ({ page, openApp }) => {
-  await openApp(createProOptions({ seasonRange: YEAR_RANGE }));
+  await openApp(createProOptions({ dateRange: YEAR_RANGE }));
   await openMonth(page);
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
   await page.getByRole('radio', { name: 'Season' }).dispatchEvent('click');
@@ -101,7 +101,7 @@ captureState('season-weekends', async ({ page, openApp }) => {
 });
 
 captureState('season-empty', async ({ page, openApp }) => {
-  await openApp(createProOptions({ seasonRange: { start: '2027-11-17', end: '2027-11-19' } }));
+  await openApp(createProOptions({ dateRange: { start: '2027-11-17', end: '2027-11-19' } }));
   await openSeason(page);
   await page.getByRole('button', { name: 'Change dates' }).scrollIntoViewIfNeeded();
 });
@@ -114,7 +114,7 @@ captureState('season-dates', async ({ page, openApp }) => {
 });
 
 captureState('date-picker-pro', async ({ page, openApp }) => {
-  await openApp(createProOptions({ seasonRange: { start: '2027-11-20', end: '2027-12-31' } }));
+  await openApp(createProOptions({ dateRange: { start: '2027-11-20', end: '2027-12-31' } }));
   await openSeason(page);
   await page.getByRole('button', { name: /^Season dates/ }).tap();
   await page.getByRole('button', { name: /^First day/ }).tap();
