@@ -12,10 +12,7 @@ function createProject(platform) {
     transform: {
       [SOURCE_PATTERN]: [transformer, { caller: { ...caller, supportsReactCompiler: true } }],
     },
-    // Metro bundles this source. The worklets plugin misses the gestures in the CommonJS build.
     moduleNameMapper: {
-      '^react-native-gesture-handler/ReanimatedSwipeable$':
-        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
       '\\.tiles$': '<rootDir>/tests/support/tile-asset-stub.js',
     },
     resolver: 'react-native-worklets/jest/resolver',

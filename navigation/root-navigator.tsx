@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useHasOpenModal } from '@/hooks/use-modal-stack';
 import { useSetting } from '@/hooks/use-settings';
@@ -28,10 +29,13 @@ export function RootNavigator(): ReactElement {
   const hasActivePlace = useSetting('activePlace') !== null;
   const hasOpenModal = useHasOpenModal();
   const theme = useTheme();
+  const isMotionReduced = useReducedMotion();
   return (
     <View aria-hidden={hasOpenModal} collapsable={false} style={styles.container}>
       <NavigationContainer theme={createNavigationTheme(theme)}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
+        >
           {hasActivePlace ? (
             <>
               <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -52,7 +56,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen
             name="Paywall"
             component={PaywallScreen}
-            options={{ animation: 'slide_from_bottom' }}
+            options={{ animation: isMotionReduced ? 'fade' : 'slide_from_bottom' }}
           />
           <Stack.Screen name="About" component={AboutScreen} />
           <Stack.Screen name="Terms" component={TermsScreen} />

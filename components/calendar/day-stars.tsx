@@ -2,14 +2,12 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { STAR_GLYPH } from '@/components/forecast/rating-stars';
 import { Text } from '@/components/ui/text';
 import type { Rating } from '@/domain/forecast/types';
 import { useTheme } from '@/hooks/use-theme';
 
 export const DAY_STARS_HEIGHT = 13;
-
-/** An icon glyph has the same width on every phone, unlike U+2605 in a system font. */
-const STAR_GLYPH = String.fromCodePoint(Number(Ionicons.glyphMap.star));
 
 /** The stars of a day cell. They are one text node, because the pager holds about 90 cells. */
 export function DayStars({ rating }: { rating: Rating }): ReactElement {

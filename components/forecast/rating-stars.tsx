@@ -1,13 +1,17 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Text, View } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
 import type { Rating } from '@/domain/forecast/types';
+import { useTheme } from '@/hooks/use-theme';
 import type { ColorName } from '@/styles/themes';
 
 import { formatStarCount } from './rating-text';
 
-const STAR_NUMBERS = [1, 2, 3, 4];
+/** An icon glyph has the same width on every phone, unlike U+2605 in a system font. */
+export const STAR_GLYPH = String.fromCodePoint(Number(Ionicons.glyphMap.star));
+const EMPTY_STAR_GLYPH = String.fromCodePoint(Number(Ionicons.glyphMap['star-outline']));
+const STAR_COUNT = 4;
 
 const COLORS_BY_VARIANT = {
   surface: { filled: 'ratingStar', empty: 'outline' },
@@ -20,24 +24,21 @@ interface RatingStarsProps {
   variant?: keyof typeof COLORS_BY_VARIANT;
 }
 
+/** One run of text instead of four icons, because every row of a long list has one. */
 export function RatingStars({
   rating,
   size = 14,
   variant = 'surface',
 }: RatingStarsProps): ReactElement {
+  const { colors } = useTheme();
   const { filled, empty } = COLORS_BY_VARIANT[variant];
+  const font = { fontFamily: Ionicons.getFontFamily(), fontSize: size, letterSpacing: 1 };
   return (
-    <View accessible role="img" aria-label={formatStarCount(rating)} style={styles.row}>
-      {STAR_NUMBERS.map((starNumber) => (
-        <Icon
-          key={starNumber}
-          name={starNumber <= rating ? 'star' : 'star-outline'}
-          color={starNumber <= rating ? filled : empty}
-          size={size}
-        />
-      ))}
+    <View accessible role="img" aria-label={formatStarCount(rating)}>
+      <Text aria-hidden allowFontScaling={false} style={[font, { color: colors[filled] }]}>
+        {STAR_GLYPH.repeat(rating)}
+        <Text style={{ color: colors[empty] }}>{EMPTY_STAR_GLYPH.repeat(STAR_COUNT - rating)}</Text>
+      </Text>
     </View>
   );
 }
-
-const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: 1 } });

@@ -1,6 +1,5 @@
-import { memo, useRef, useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewToken } from 'react-native';
-import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
 import { SearchField } from '@/components/ui/search-field';
@@ -16,6 +15,12 @@ import { SwipeToDelete } from './swipe-to-delete';
 
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 1 };
 
+interface RowState {
+  viewableIds: string[];
+  /** The one row that shows its Delete button. */
+  openId: string | null;
+}
+
 interface SpotCallbacks {
   onShow(spot: Spot): void;
   onMorePress(spot: Spot): void;
@@ -27,18 +32,13 @@ export function SpotCardList(callbacks: SpotCallbacks): ReactElement {
   const { isListLong } = useSpotSummary();
   const { spots, query, appliedQuery, setQuery } = useSpotFilter();
   const paddingBottom = useBottomInset() + spacing.sm;
-  const openRowRef = useRef<SwipeableMethods>(null);
   // A store, so that scrolling re-renders only the rows that enter or leave the screen.
-  const [viewableIdsStore] = useState(() => createStore<string[]>(() => []));
+  const [rowStore] = useState(() =>
+    createStore<RowState>(() => ({ viewableIds: [], openId: null })),
+  );
 
   function updateViewableIds({ viewableItems }: { viewableItems: ViewToken<Spot>[] }): void {
-    const ids = viewableItems.map(({ key }) => key);
-    viewableIdsStore.setState(ids, true);
-  }
-
-  function replaceOpenRow(row: SwipeableMethods | null): void {
-    if (openRowRef.current !== row) openRowRef.current?.close();
-    openRowRef.current = row;
+    rowStore.setState({ viewableIds: viewableItems.map(({ key }) => key) });
   }
 
   return (
@@ -51,17 +51,10 @@ export function SpotCardList(callbacks: SpotCallbacks): ReactElement {
       <SpotList
         spots={spots}
         query={appliedQuery}
-        renderItem={({ item }) => (
-          <SpotRow
-            {...callbacks}
-            spot={item}
-            viewableIdsStore={viewableIdsStore}
-            onSwipeStart={replaceOpenRow}
-          />
-        )}
+        renderItem={({ item }) => <SpotRow {...callbacks} spot={item} rowStore={rowStore} />}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={updateViewableIds}
-        onScrollBeginDrag={() => replaceOpenRow(null)}
+        onScrollBeginDrag={() => rowStore.setState({ openId: null })}
         contentContainerStyle={{ paddingTop: spacing.md, paddingBottom }}
       />
     </>
@@ -70,32 +63,32 @@ export function SpotCardList(callbacks: SpotCallbacks): ReactElement {
 
 interface SpotRowProps extends SpotCallbacks {
   spot: Spot;
-  viewableIdsStore: StoreApi<string[]>;
-  onSwipeStart(row: SwipeableMethods | null): void;
+  rowStore: StoreApi<RowState>;
 }
 
 /** FlatList creates new elements for all mounted rows whenever its window moves. */
 const SpotRow = memo(function SpotRow({
   spot,
-  viewableIdsStore,
+  rowStore,
   onShow,
   onMorePress,
   onDelete,
-  onSwipeStart,
 }: SpotRowProps): ReactElement {
-  const isOnScreen = useStore(viewableIdsStore, (ids) => ids.includes(spot.id));
+  const isOnScreen = useStore(rowStore, ({ viewableIds }) => viewableIds.includes(spot.id));
+  const isOpen = useStore(rowStore, ({ openId }) => openId === spot.id);
   const isActive = useSetting('activePlace')?.spotId === spot.id;
   return (
     <SwipeToDelete
       label={`Delete ${spot.name}`}
       onDelete={() => onDelete(spot)}
-      onSwipeStart={onSwipeStart}
+      isOpen={isOpen}
+      onOpenChange={(shouldOpen) => rowStore.setState({ openId: shouldOpen ? spot.id : null })}
     >
       <SpotCard
         spot={spot}
         isActive={isActive}
         isOnScreen={isOnScreen}
-        onPress={() => onShow(spot)}
+        onPress={() => (isOpen ? rowStore.setState({ openId: null }) : onShow(spot))}
         onMorePress={() => onMorePress(spot)}
       />
     </SwipeToDelete>
