@@ -128,6 +128,13 @@ describe('hemisphere notice', () => {
     }
   });
 
+  it('suppresses the zone suggestion', async () => {
+    await enterCoordinates('45', '93');
+
+    expect(screen.getByText('Missing a minus sign?')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Use .* time$/)).toBeNull();
+  });
+
   it('leads to the zone suggestion for a corrected position in another zone', async () => {
     await enterCoordinates('39.7', '105');
     await pressButton('Use 39.7° N, 105° W');

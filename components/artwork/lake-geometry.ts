@@ -1,3 +1,4 @@
+import { MOON_RADIUS } from './moon-geometry';
 import { getNoise } from './noise';
 import { createPinePath, createPineRowPath } from './pine-geometry';
 
@@ -7,6 +8,8 @@ export const SCENE_HEIGHT = 440;
 export const CENTER_X = SCENE_WIDTH / 2;
 export const HORIZON_Y = 304;
 export const MOON_Y = 158;
+/** The fraction of the scene's height that is above the moon. */
+export const MOON_TOP_RATIO = (MOON_Y - MOON_RADIUS) / SCENE_HEIGHT;
 
 /** The distance from the center to the tip of each wooded shore. */
 const SHORE_GAP = 46;

@@ -74,6 +74,7 @@ export function DayCell({
       </View>
       {isSelected && (
         <View style={styles.selection}>
+          <View style={styles.innerRing} />
           <View style={styles.checkBadge}>
             <Icon name="checkmark" size={11} color="onPrimary" />
           </View>
@@ -115,6 +116,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: BORDER_WIDTH,
     borderColor: colors.primary,
     borderRadius: radii.tile,
+  },
+  // Separates the selection ring from a rating background of the same color.
+  innerRing: {
+    position: 'absolute',
+    inset: 0,
+    borderWidth: 1.5,
+    borderColor: colors.surface,
+    borderRadius: radii.tile - BORDER_WIDTH,
   },
   checkBadge: {
     position: 'absolute',

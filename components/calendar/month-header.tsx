@@ -7,8 +7,10 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { DateRange } from '@/domain/calendar/date-range';
 import { getMonthStart, intersectsMonth, type MonthIndex } from '@/domain/calendar/month';
-import { formatLongMonth } from '@/domain/time/format-date';
+import { formatLongMonth, formatShortMonthWithYear } from '@/domain/time/format-date';
 import { formatZoneCity } from '@/domain/time/format-zone';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { MAX_HEADER_FONT_SCALE, MIN_TOUCH_TARGET, spacing } from '@/styles/tokens';
 
 import { MonthJumpSheet } from './month-jump-sheet';
@@ -28,7 +30,10 @@ export function MonthHeader({
   onMonthChange,
 }: MonthHeaderProps): ReactElement {
   const [isJumpOpen, setIsJumpOpen] = useState(false);
-  const title = formatLongMonth(getMonthStart(month));
+  const isNarrow = useIsNarrowWindow();
+  const hasLargeText = useHasLargeText();
+  const monthStart = getMonthStart(month);
+  const title = formatLongMonth(monthStart);
   const zoneLabel = `${formatZoneCity(zone)} time`;
 
   return (
@@ -52,7 +57,7 @@ export function MonthHeader({
             maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
             style={styles.title}
           >
-            {title}
+            {isNarrow && hasLargeText ? formatShortMonthWithYear(monthStart) : title}
           </Text>
           <Icon name="chevron-down" size={16} color="text" />
         </View>

@@ -19,7 +19,7 @@ interface RowDefinition {
 
 const ROWS: RowDefinition[] = [
   {
-    label: 'Daylight major time',
+    label: 'Major time in daylight',
     formatValue: (forecast) => `${countDaylightMajorMinutes(forecast)} min`,
   },
   {

@@ -7,7 +7,7 @@ import { RatingStars } from '@/components/forecast/rating-stars';
 import { Timeline } from '@/components/timeline/timeline';
 import { Text } from '@/components/ui/text';
 import type { DayForecast } from '@/domain/forecast/types';
-import { getDaylightMajors } from '@/domain/periods/daylight-majors';
+import { countDaylightMajorMinutes, getDaylightMajors } from '@/domain/periods/daylight-majors';
 import { formatTimeRange } from '@/domain/time/format-time';
 import type { TimeDisplay } from '@/domain/time/types';
 import type { CompareSlot } from '@/hooks/use-compare-slot';
@@ -55,7 +55,10 @@ function formatDaylightMajors(forecast: DayForecast, display: TimeDisplay): stri
   const ranges = getDaylightMajors(forecast).map((period, index) =>
     index === 0 ? formatTimeRange(period, display) : `and ${formatTimeRange(period, display)}`,
   );
-  if (ranges.length === 0) return ['No daylight major'];
+  if (ranges.length === 0) {
+    const hasDaylightOverlap = countDaylightMajorMinutes(forecast) > 0;
+    return [hasDaylightOverlap ? 'No major centered in daylight' : 'No daylight major'];
+  }
   return [ranges.length === 1 ? 'Daylight major' : 'Daylight majors', ...ranges];
 }
 

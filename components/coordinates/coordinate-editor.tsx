@@ -7,6 +7,7 @@ import type { CoordinateFormValues } from '@/domain/coordinates/coordinate-form-
 import { spacing } from '@/styles/tokens';
 
 import { CoordinateInput } from './coordinate-input';
+import { useMirroredCoordinates } from './use-mirrored-coordinates';
 import { ZoneSuggestionNotice } from './zone-suggestion-notice';
 
 interface CoordinateEditorProps {
@@ -21,6 +22,8 @@ export function CoordinateEditor({
   const { control, setValue } = useFormContext<CoordinateFormValues>();
   const zone = useWatch({ control, name: 'timeZone' });
   const longitudeRef = useRef<TextInput>(null);
+  // A zone suggestion for mistyped coordinates would confirm the typo.
+  const isMinusSignMissing = useMirroredCoordinates() !== null;
 
   function changeZone(nextZone: string): void {
     setValue('timeZone', nextZone, { shouldDirty: true });
@@ -33,7 +36,7 @@ export function CoordinateEditor({
         <CoordinateInput axis="longitude" ref={longitudeRef} />
       </View>
       <ZoneField label="Time zone" zone={zone} onChange={changeZone} />
-      {hasZoneSuggestion && <ZoneSuggestionNotice />}
+      {hasZoneSuggestion && !isMinusSignMissing && <ZoneSuggestionNotice />}
     </View>
   );
 }

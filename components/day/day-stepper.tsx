@@ -7,7 +7,7 @@ import { addDays, countDaysBetween, MAX_DATE, MIN_DATE } from '@/domain/time/cal
 import { formatDateWithYear } from '@/domain/time/format-date';
 import type { CalendarDate } from '@/domain/time/types';
 import { createThemedStyles } from '@/hooks/use-theme';
-import { radii } from '@/styles/tokens';
+import { MAX_HEADER_FONT_SCALE, radii } from '@/styles/tokens';
 
 const DAY_OFFSET_LABELS: Partial<Record<number, string>> = {
   [-1]: 'Yesterday',
@@ -40,6 +40,7 @@ export function DayStepper({ date, today, onChange }: DayStepperProps): ReactEle
         color="onHeader"
         align="center"
         isTabular
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         style={styles.date}
       >
         {offsetLabel ? `${offsetLabel} · ${formatDateWithYear(date)}` : formatDateWithYear(date)}

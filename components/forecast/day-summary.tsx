@@ -31,7 +31,7 @@ export function DaySummary({
   const formatDate = useDateFormatter();
   const isNarrow = useIsNarrowWindow();
   const hasLargeText = useHasLargeText();
-  const zoneLabel = `· ${formatZoneCity(forecast.zone)} time`;
+  const zoneLabel = `${formatZoneCity(forecast.zone)} time`;
   // The zone wraps as a whole, except in large text, where it can be wider than the screen.
   const space = hasLargeText ? ' ' : '\u00A0';
   const moonTextAlign = hasLargeText ? 'left' : 'center';
@@ -39,7 +39,7 @@ export function DaySummary({
     <View style={hasLargeText ? styles.stackedSummary : styles.summary}>
       <View style={!hasLargeText && styles.ratingColumn}>
         <Text variant="footnoteStrong" color="onHeaderMuted">
-          {`${formatDate(forecast.date)} ${zoneLabel.replaceAll(' ', space)}`}
+          {`${formatDate(forecast.date)}\u00A0· ${zoneLabel.replaceAll(' ', space)}`}
         </Text>
         <View style={styles.ratingRow}>
           <Text role="heading" variant="display" color="onHeader">

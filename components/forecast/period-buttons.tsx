@@ -8,6 +8,7 @@ import type { DayForecast, Period } from '@/domain/forecast/types';
 import { hasSunOverlap } from '@/domain/periods/select-periods';
 import { formatTime } from '@/domain/time/format-time';
 import type { TimeDisplay } from '@/domain/time/types';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { radii, spacing } from '@/styles/tokens';
 
@@ -30,9 +31,11 @@ export function PeriodButtons({
   onPeriodPress,
 }: PeriodButtonsProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const widthPerButton = useWindowDimensions().width / forecast.periods.length;
   const isCompact =
     widthPerButton >= COMPACT_WIDTH_RANGE.min && widthPerButton < COMPACT_WIDTH_RANGE.max;
+  const timeStyle = isCompact && styles.compactTime;
 
   return (
     <View style={styles.row}>
@@ -47,6 +50,7 @@ export function PeriodButtons({
             onPress={() => onPeriodPress(period)}
             style={[
               styles.button,
+              hasLargeText && styles.halfWidthButton,
               styles[period.kind],
               period === highlightedPeriod && styles.highlighted,
             ]}
@@ -57,11 +61,11 @@ export function PeriodButtons({
               </Text>
               {hasOverlap && <Icon name="star" size={11} color="ratingStar" />}
             </View>
-            <Text variant={isCompact ? 'captionStrong' : 'labelStrong'} isTabular>
+            <Text variant={isCompact ? 'captionStrong' : 'labelStrong'} isTabular style={timeStyle}>
               {/* A start time from the previous evening would read as tonight's. */}
               {period.start < forecast.day.start ? 'Until' : formatTime(period.start, display)}
             </Text>
-            <Text variant="caption" color="textMuted" isTabular>
+            <Text variant="caption" color="textMuted" isTabular style={timeStyle}>
               {formatTime(period.end, display)}
             </Text>
           </Touchable>
@@ -81,6 +85,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 1.5,
     borderColor: 'transparent',
   },
+  // Over a third of the row, so that at most two buttons share it.
+  halfWidthButton: { minWidth: '45%' },
   major: { backgroundColor: colors.majorPeriodContainer },
   minor: { backgroundColor: colors.minorPeriodContainer },
   highlighted: { borderColor: colors.primary },
@@ -93,4 +99,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: 2,
   },
   compactKindRow: { minWidth: 56 },
+  compactTime: { letterSpacing: -0.4 },
 }));

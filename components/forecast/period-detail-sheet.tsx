@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { formatPlaceName } from '@/components/places/place-text';
 import { PeriodActions } from '@/components/reminders/period-actions';
@@ -32,6 +32,7 @@ export function PeriodDetailSheet({
 }): ReactElement | null {
   const clock = useSetting('clock');
   const formatDate = useDateFormatter();
+  const scrollRef = useRef<ScrollView>(null);
   if (!sheet.value) return null;
   const { place, forecast, period } = sheet.value;
   const { date, zone } = forecast;
@@ -41,6 +42,7 @@ export function PeriodDetailSheet({
       title={`${PERIOD_KIND_LABELS[period.kind]} period`}
       subtitle={`${formatDate(date)} · ${formatPlaceName(place)}`}
       onClose={sheet.close}
+      scrollRef={scrollRef}
     >
       <PeriodWindow period={period} date={date} display={{ zone, clock }} />
       <ClockChangeNotice period={period} zone={zone} />
@@ -56,7 +58,7 @@ export function PeriodDetailSheet({
           value={`${formatZoneCity(zone)}, ${formatUtcOffset(period.centerTime, zone)}`}
         />
       </View>
-      <PeriodActions key={period.centerTime} selection={sheet.value} />
+      <PeriodActions key={period.centerTime} selection={sheet.value} scrollRef={scrollRef} />
     </BottomSheet>
   );
 }

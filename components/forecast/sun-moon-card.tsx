@@ -10,6 +10,7 @@ import type { DayForecast } from '@/domain/forecast/types';
 import type { ShootingHours } from '@/domain/spots/shooting-hours';
 import { formatTime } from '@/domain/time/format-time';
 import type { TimeDisplay } from '@/domain/time/types';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { spacing } from '@/styles/tokens';
 
@@ -63,9 +64,11 @@ interface EventColumnProps {
 
 function EventColumn({ column: { name, label, color }, times }: EventColumnProps): ReactElement {
   const isNarrow = useIsNarrowWindow();
+  const hasLargeText = useHasLargeText();
+  const columnStyle = [styles.column, hasLargeText && styles.halfWidthColumn];
   if (times.length === 0) {
     return (
-      <View style={styles.column}>
+      <View style={columnStyle}>
         <Icon name={name} size={22} color="outline" />
         <Text variant="caption" color="textMuted" align="center">
           {isNarrow ? `No\n${name}\ntoday` : `No ${name}\ntoday`}
@@ -78,7 +81,7 @@ function EventColumn({ column: { name, label, color }, times }: EventColumnProps
       accessible
       role="group"
       aria-label={`${label} ${times.join(' and ')}`}
-      style={styles.column}
+      style={columnStyle}
     >
       <Icon name={name} size={22} color={color} />
       <Text variant="labelStrong" align="center" isTabular>
@@ -100,4 +103,5 @@ const styles = StyleSheet.create({
     marginHorizontal: -spacing.sm,
   },
   column: { flexGrow: 1, alignItems: 'center', paddingHorizontal: 2 },
+  halfWidthColumn: { minWidth: '50%' },
 });

@@ -27,7 +27,7 @@ export function PlacePickerSheet({
     <BottomSheet
       isOpen={isOpen}
       title={target === 'active' ? 'Choose a place' : `Choose a place for ${target}`}
-      subtitle="Times are worked out on this phone"
+      subtitle="Worked out on this phone"
       layout={isListLong ? 'fullHeightList' : 'list'}
       onClose={actions.dismiss}
     >

@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactElement, type RefObject } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import type { PeriodSelection } from '@/components/forecast/period-detail-sheet';
 import { SharePeriodButton } from '@/components/share/share-period-button';
@@ -16,8 +16,14 @@ import { LeadTimePicker } from './lead-time-picker';
 import { PeriodReminderNotice } from './period-reminder-notice';
 import { ReminderStatus } from './reminder-status';
 
+interface PeriodActionsProps {
+  selection: PeriodSelection;
+  /** The scroll view whose content ends with these actions. */
+  scrollRef: RefObject<ScrollView | null>;
+}
+
 /** The reminder controls and the Share button of the period detail sheet. */
-export function PeriodActions({ selection }: { selection: PeriodSelection }): ReactElement {
+export function PeriodActions({ selection, scrollRef }: PeriodActionsProps): ReactElement {
   const { place, forecast, period } = selection;
   const display = { zone: forecast.zone, clock: useSetting('clock') };
   const now = useNow();
@@ -27,6 +33,13 @@ export function PeriodActions({ selection }: { selection: PeriodSelection }): Re
   const leadOptions = listAvailableLeadMinutes(period, now);
   const canRemind = leadOptions.length > 0;
   const hasStarted = toEpochMs(period.start) <= now;
+
+  useEffect(() => {
+    if (!isPickerOpen) return;
+    // In large text the lead times overflow the sheet. The content size updates by the next frame.
+    const frameId = requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
+    return () => cancelAnimationFrame(frameId);
+  }, [isPickerOpen, scrollRef]);
 
   async function selectLeadTime(leadMinutes: LeadMinutes): Promise<void> {
     if (await state.setReminder(leadMinutes)) setIsPickerOpen(false);

@@ -45,6 +45,11 @@ export function SpotCard({
     isActive && 'active',
     rating !== null && `${formatStarCount(rating)} today`,
   ];
+  const coordinatesText = (
+    <Text variant="footnote" color="textMuted">
+      {formatCoordinates(spot)}
+    </Text>
+  );
   const activeTag = isActive && (
     <View style={styles.activeTag}>
       <Text variant="captionStrong" color="primary">
@@ -64,17 +69,17 @@ export function SpotCard({
         <SpotKindBadge kind={spot.kind} />
         <View style={[styles.details, !isStacked && styles.singleRow]}>
           <View style={!isStacked && styles.flexibleText}>
-            <View style={styles.titleRow}>
-              <Text variant="bodyStrong" style={styles.name}>
-                {spot.name}
-              </Text>
-              {!isStacked && activeTag}
-            </View>
-            <Text variant="footnote" color="textMuted">
-              {formatCoordinates(spot)}
-            </Text>
+            <Text variant="bodyStrong">{spot.name}</Text>
+            {isActive && !isStacked ? (
+              <View style={styles.wrappingRow}>
+                {coordinatesText}
+                {activeTag}
+              </View>
+            ) : (
+              coordinatesText
+            )}
           </View>
-          <View aria-hidden style={isStacked ? styles.ratingRow : styles.ratingColumn}>
+          <View aria-hidden style={isStacked ? styles.wrappingRow : styles.ratingColumn}>
             <View style={STARS_SIZE}>{rating !== null && <RatingStars rating={rating} />}</View>
             <Text variant="caption" color="textMuted">
               today
@@ -105,8 +110,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   details: { flex: 1, gap: spacing.xs },
   singleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   flexibleText: { flex: 1 },
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
-  name: { flexShrink: 1 },
   activeTag: {
     paddingHorizontal: spacing.sm,
     paddingVertical: 1,
@@ -114,5 +117,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.primaryContainer,
   },
   ratingColumn: { alignItems: 'flex-end' },
-  ratingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
 }));

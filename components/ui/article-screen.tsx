@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { spacing } from '@/styles/tokens';
 
 import { Card } from './card';
@@ -40,10 +41,11 @@ export function ArticleScreen({ title, sections, children }: ArticleScreenProps)
 }
 
 function SectionCard({ icon, title, paragraphs }: ArticleSection): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <Card style={styles.card}>
       <View style={styles.titleRow}>
-        <IconBadge icon={icon} />
+        {!hasLargeText && <IconBadge icon={icon} />}
         <Text role="heading" variant="heading" style={styles.title}>
           {title}
         </Text>

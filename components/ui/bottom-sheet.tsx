@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -26,6 +26,8 @@ interface BottomSheetProps {
    * scrolling list. `fullHeightList` keeps the maximum height while a filter shortens that list.
    */
   layout?: 'scroll' | 'list' | 'fullHeightList';
+  /** Receives the scroll view of the `scroll` layout. */
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -47,6 +49,7 @@ function SheetPanel({
   subtitle,
   onClose,
   layout = 'scroll',
+  scrollRef,
   progress,
   titleRef,
   children,
@@ -99,6 +102,7 @@ function SheetPanel({
         </GestureDetector>
         {layout === 'scroll' ? (
           <ScrollView
+            ref={scrollRef}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={bodyStyle}

@@ -4,6 +4,7 @@ import { Dialog } from 'react-native-paper';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { radii, spacing } from '@/styles/tokens';
 
@@ -46,10 +47,18 @@ function DialogPanel({
   titleRef,
 }: ConfirmDialogProps & ModalPanelProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
+  const buttonStyle = hasLargeText && styles.wideButton;
   const insets = useSafeAreaInsets();
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   return (
-    <View style={[styles.frame, { marginTop: insets.top, marginBottom: insets.bottom }]}>
+    <View
+      style={[
+        styles.frame,
+        hasLargeText && styles.wideFrame,
+        { marginTop: insets.top, marginBottom: insets.bottom },
+      ]}
+    >
       <Animated.View style={[styles.panel, fadeStyle]}>
         <ScrollView alwaysBounceVertical={false} style={styles.scroll}>
           <Dialog.Content style={styles.content}>
@@ -60,8 +69,20 @@ function DialogPanel({
           </Dialog.Content>
         </ScrollView>
         <View style={styles.actions}>
-          <Button label={cancelLabel} variant="outlined" isCompact onPress={onCancel} />
-          <Button label={confirmLabel} variant="destructive" isCompact onPress={onConfirm} />
+          <Button
+            label={cancelLabel}
+            variant="outlined"
+            isCompact
+            onPress={onCancel}
+            style={buttonStyle}
+          />
+          <Button
+            label={confirmLabel}
+            variant="destructive"
+            isCompact
+            onPress={onConfirm}
+            style={buttonStyle}
+          />
         </View>
       </Animated.View>
     </View>
@@ -70,6 +91,7 @@ function DialogPanel({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: { flex: 1, justifyContent: 'center', padding: spacing.xxl, pointerEvents: 'box-none' },
+  wideFrame: { padding: spacing.sm },
   panel: { flexShrink: 1, borderRadius: radii.sheet, backgroundColor: colors.surface },
   scroll: { flexGrow: 0 },
   content: { gap: spacing.sm, paddingTop: spacing.xxl, paddingBottom: spacing.lg },
@@ -82,4 +104,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingTop: spacing.sm,
     paddingBottom: spacing.xl,
   },
+  wideButton: { flexGrow: 1 },
 }));

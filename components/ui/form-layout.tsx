@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { createThemedStyles } from '@/hooks/use-theme';
 import { spacing } from '@/styles/tokens';
 
 interface FormLayoutProps {
@@ -12,6 +13,7 @@ interface FormLayoutProps {
 
 /** Render it as a direct child of `Screen`: keyboard avoidance measures against the parent view. */
 export function FormLayout({ footer, children }: FormLayoutProps): ReactElement {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView
@@ -27,8 +29,14 @@ export function FormLayout({ footer, children }: FormLayoutProps): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   container: { flex: 1 },
   content: { gap: spacing.md, padding: spacing.lg },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
-});
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+}));

@@ -9,16 +9,23 @@ import { TextField } from './text-field';
 
 interface SearchFieldProps {
   label: string;
+  /** Defaults to `label`. */
+  placeholder?: string;
   value: string;
   onChangeText(text: string): void;
 }
 
-export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactElement {
+export function SearchField({
+  label,
+  placeholder,
+  value,
+  onChangeText,
+}: SearchFieldProps): ReactElement {
   return (
     <TextField
       label={label}
       isLabelHidden
-      placeholder={label}
+      placeholder={placeholder}
       value={value}
       onChangeText={onChangeText}
       autoCapitalize="none"

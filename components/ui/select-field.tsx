@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { spacing } from '@/styles/tokens';
 
 import { Field } from './field';
@@ -18,6 +19,7 @@ interface SelectFieldProps {
 
 /** A field whose value is chosen in a sheet. */
 export function SelectField({ label, value, detail, onPress }: SelectFieldProps): ReactElement {
+  const separator = useHasLargeText() ? '\n' : ' · ';
   return (
     <Field label={label}>
       <Touchable
@@ -27,7 +29,11 @@ export function SelectField({ label, value, detail, onPress }: SelectFieldProps)
       >
         <Text variant="bodyLarge" style={styles.value}>
           {value}
-          {detail && <Text variant="bodySmall" color="textMuted">{` · ${detail}`}</Text>}
+          {detail && (
+            <Text variant="bodySmall" color="textMuted">
+              {separator + detail}
+            </Text>
+          )}
         </Text>
         <Icon name="chevron-down" size={18} color="text" />
       </Touchable>

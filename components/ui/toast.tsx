@@ -16,6 +16,8 @@ import { Touchable } from './touchable';
 const DURATION_MS_BY_TONE = { info: 4000, error: 7000 };
 /** Keeps the toast above the tab bar and above the Save button of a form. */
 const BOTTOM_CLEARANCE = 80;
+/** Limits how much of the screen a long message covers. */
+const MAX_TOAST_FONT_SCALE = 1.3;
 
 /** Shows the message last passed to `useShowToast`. Render it once, at the root. */
 export function Toast(): ReactElement | null {
@@ -47,7 +49,12 @@ export function Toast(): ReactElement | null {
           style={[styles.toast, styles[toast.tone]]}
         >
           <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} size={22} color="onToast" />
-          <Text variant="bodyStrong" color="onToast" style={styles.text}>
+          <Text
+            variant="bodyStrong"
+            color="onToast"
+            maxFontSizeMultiplier={MAX_TOAST_FONT_SCALE}
+            style={styles.text}
+          >
             {toast.text}
           </Text>
         </Touchable>

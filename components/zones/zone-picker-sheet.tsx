@@ -47,7 +47,12 @@ function ZoneList({ selectedZone, onSelect }: ZoneListProps): ReactElement {
   const hasResults = options.some(({ zone }) => isKnownZone(zone));
   return (
     <>
-      <SearchField label="Search city or time zone" value={query} onChangeText={setQuery} />
+      <SearchField
+        label="Search city or time zone"
+        placeholder="City or zone"
+        value={query}
+        onChangeText={setQuery}
+      />
       <FlatList
         // A new query remounts the list, which scrolls it back to the best match.
         key={query}

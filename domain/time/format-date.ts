@@ -31,6 +31,11 @@ export function formatLongMonth(date: CalendarDate): string {
   return dayjs.utc(date).format('MMMM YYYY');
 }
 
+/** Returns "Nov 2027". */
+export function formatShortMonthWithYear(date: CalendarDate): string {
+  return dayjs.utc(date).format('MMM YYYY');
+}
+
 /** Returns "Nov". */
 export function formatShortMonth(date: CalendarDate): string {
   return dayjs.utc(date).format('MMM');

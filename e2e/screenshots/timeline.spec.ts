@@ -31,10 +31,14 @@ for (const { name, location, now } of UNUSUAL_DAYS) {
   });
 }
 
-captureState('timeline-pressed-band', async ({ page, openApp }) => {
-  await openApp({ settings: { activePlace: createPlace('manual', MINNESOTA), clock: '24h' } });
-  const band = page.getByTestId('timeline-band').first();
-  await band.hover();
-  await page.mouse.down();
-  await expect(band).not.toHaveCSS('background-color', 'rgba(0, 0, 0, 0)');
-});
+captureState(
+  'timeline-pressed-band',
+  async ({ page, openApp }) => {
+    await openApp({ settings: { activePlace: createPlace('manual', MINNESOTA), clock: '24h' } });
+    const band = page.getByTestId('timeline-band').first();
+    await band.hover();
+    await page.mouse.down();
+    await expect(band).not.toHaveCSS('background-color', 'rgba(0, 0, 0, 0)');
+  },
+  { shouldKeepPointer: true },
+);

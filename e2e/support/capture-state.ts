@@ -24,8 +24,15 @@ async function captureStableFrame(page: Page): Promise<Buffer> {
   return frame;
 }
 
+interface CaptureOptions {
+  /** Leaves the pointer where it is, for a pressed state. */
+  shouldKeepPointer?: boolean;
+}
+
 /** Writes `screenshots/<project>/<name>.png`. */
-export async function saveScreenshot(page: Page, name: string) {
+export async function saveScreenshot(page: Page, name: string, options: CaptureOptions = {}) {
+  // A phone has no hover state.
+  if (!options.shouldKeepPointer) await page.mouse.move(-1, -1);
   const frame = await captureStableFrame(page);
   const projectDirectory = path.join(OUTPUT_DIRECTORY, test.info().project.name);
   await mkdir(projectDirectory, { recursive: true });
@@ -36,9 +43,10 @@ export async function saveScreenshot(page: Page, name: string) {
 export function captureState(
   name: string,
   prepareState: (fixtures: { page: Page; openApp: OpenApp }) => Promise<void>,
+  options?: CaptureOptions,
 ) {
   test(name, async ({ page, openApp }) => {
     await prepareState({ page, openApp });
-    await saveScreenshot(page, name);
+    await saveScreenshot(page, name, options);
   });
 }
