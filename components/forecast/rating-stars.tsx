@@ -37,7 +37,9 @@ export function RatingStars({
     <View accessible role="img" aria-label={formatStarCount(rating)}>
       <Text aria-hidden allowFontScaling={false} style={[font, { color: colors[filled] }]}>
         {STAR_GLYPH.repeat(rating)}
-        <Text style={{ color: colors[empty] }}>{EMPTY_STAR_GLYPH.repeat(STAR_COUNT - rating)}</Text>
+        <Text allowFontScaling={false} style={{ color: colors[empty] }}>
+          {EMPTY_STAR_GLYPH.repeat(STAR_COUNT - rating)}
+        </Text>
       </Text>
     </View>
   );
