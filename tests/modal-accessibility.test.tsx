@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { performAction, pressButton, pressByRole } from './support/interactions';
+import { advanceTime, performAction, pressButton, pressByRole } from './support/interactions';
 import { renderApp } from './support/render-app';
 import { OAK_RIDGE } from './support/spot-fixtures';
 import { openSpotsTab, renderAppWithSpots } from './support/spot-interactions';
@@ -72,13 +72,14 @@ test('a closed sheet exposes the screen behind it again', async () => {
   expect(screen.getByLabelText('Why this rating')).toBeOnTheScreen();
 });
 
-test('a press dismisses a toast', async () => {
+test('an error toast closes after 7 seconds', async () => {
   const { storage } = await renderApp({ settings });
   await pressByRole('tab', 'Settings');
   storage.shouldFailWrites = true;
   await pressByRole('radio', '24-hour');
+  expect(screen.getByText(/^Couldn't save that/)).toBeOnTheScreen();
 
-  await pressButton(/^Couldn't save that.*dismiss$/);
+  await advanceTime(7000);
 
   expect(screen.queryByText(/^Couldn't save that/)).toBeNull();
 });

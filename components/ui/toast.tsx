@@ -1,4 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,11 +8,10 @@ import { useStore } from 'zustand';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useStores } from '@/hooks/use-stores';
 import { createThemedStyles } from '@/hooks/use-theme';
-import { durationsMs, MIN_TOUCH_TARGET, radii, shadows, spacing } from '@/styles/tokens';
+import { durationsMs, radii, shadows, spacing } from '@/styles/tokens';
 
 import { Icon } from './icon';
 import { Text } from './text';
-import { Touchable } from './touchable';
 
 const DURATION_MS_BY_TONE = { info: 4000, error: 7000 };
 /** Keeps the toast above the tab bar and above the Save button of a form. */
@@ -43,11 +43,7 @@ export function Toast(): ReactElement | null {
         entering={FadeInDown.duration(durationsMs.normal)}
         style={[styles.frame, { bottom: insets.bottom + BOTTOM_CLEARANCE }]}
       >
-        <Touchable
-          label={`${toast.text}, dismiss`}
-          onPress={() => overlay.getState().setToast(null)}
-          style={[styles.toast, styles[toast.tone]]}
-        >
+        <View style={[styles.toast, styles[toast.tone]]}>
           <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} size={22} color="onToast" />
           <Text
             variant="bodyStrong"
@@ -57,7 +53,7 @@ export function Toast(): ReactElement | null {
           >
             {toast.text}
           </Text>
-        </Touchable>
+        </View>
       </Animated.View>
     </Portal>
   );
@@ -69,12 +65,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     left: spacing.lg,
     right: spacing.lg,
     alignItems: 'center',
-    pointerEvents: 'box-none',
+    // A control under the toast stays usable.
+    pointerEvents: 'none',
   },
   info: { backgroundColor: colors.infoToast },
   error: { backgroundColor: colors.errorToast },
   toast: {
-    minHeight: MIN_TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
