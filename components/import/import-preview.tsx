@@ -1,13 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { formatNumber } from '@/components/spots/spot-text';
 import { Button } from '@/components/ui/button';
+import { ScreenFooter } from '@/components/ui/screen-footer';
 import { Text } from '@/components/ui/text';
 import { getDefaultSelection, type ImportPlan } from '@/domain/gpx/import-plan';
 import type { SpotKind } from '@/domain/spots/spot';
-import { useBottomInset } from '@/hooks/use-bottom-inset';
-import { createThemedStyles } from '@/hooks/use-theme';
 import { spacing } from '@/styles/tokens';
 
 import { ImportFooter } from './import-footer';
@@ -29,8 +28,6 @@ export function ImportPreview({
   onPick,
   onSaved,
 }: ImportPreviewProps): ReactElement {
-  const styles = useStyles();
-  const bottomInset = useBottomInset();
   const [defaultKind, setDefaultKind] = useState<SpotKind>('hunting');
   const [selectedIds, setSelectedIds] = useState(() => getDefaultSelection(plan));
   const { candidates, duplicates } = plan;
@@ -96,7 +93,7 @@ export function ImportPreview({
         windowSize={5}
         contentContainerStyle={styles.list}
       />
-      <View style={[styles.footer, { paddingBottom: bottomInset + spacing.sm }]}>
+      <ScreenFooter>
         {candidates.length > 0 ? (
           <ImportFooter
             selectedCandidates={candidates.filter(({ id }) => selectedIds.has(id))}
@@ -111,12 +108,12 @@ export function ImportPreview({
             onPress={onPick}
           />
         )}
-      </View>
+      </ScreenFooter>
     </>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   list: { padding: spacing.lg },
   selectionBar: {
     flexDirection: 'row',
@@ -127,11 +124,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     marginBottom: -spacing.sm,
     paddingLeft: spacing.xs,
   },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
-  },
-}));
+});

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles } from '@/hooks/use-theme';
 import { spacing } from '@/styles/tokens';
+
+import { ScreenFooter } from './screen-footer';
 
 interface FormLayoutProps {
   /** Stays above the keyboard. */
@@ -13,7 +14,6 @@ interface FormLayoutProps {
 
 /** Render it as a direct child of `Screen`: keyboard avoidance measures against the parent view. */
 export function FormLayout({ footer, children }: FormLayoutProps): ReactElement {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView
@@ -24,19 +24,12 @@ export function FormLayout({ footer, children }: FormLayoutProps): ReactElement 
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         {children}
       </ScrollView>
-      <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.sm }]}>{footer}</View>
+      <ScreenFooter>{footer}</ScreenFooter>
     </KeyboardAvoidingView>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   container: { flex: 1 },
   content: { gap: spacing.md, padding: spacing.lg },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
-  },
-}));
+});
